@@ -1,0 +1,87 @@
+import type { CodeLine, DiffLine } from '@/domain/content-schema';
+import { encodeSyntaxTokens, type SyntaxToken } from '@/domain/syntax-tokens';
+
+import { getNewLines, getOldLines, type DiffRow } from './diff-block';
+import type { Language, Tokenizer } from './tokenizer';
+
+export interface AnnotatedRow extends DiffRow, Pick<DiffLine, 'oldNo' | 'newNo'> {
+  tokens: SyntaxToken[];
+}
+
+/** Adds line numbers and tokens. The old and the new source are tokenized separately. */
+export function annotateRows(
+  rows: DiffRow[],
+  language: Language,
+  tokenize: Tokenizer,
+): AnnotatedRow[] {
+  const oldTokens = tokenize(getOldLines(rows), language);
+  const newTokens = tokenize(getNewLines(rows), language);
+  let oldLineCount = 0;
+  let newLineCount = 0;
+
+  return rows.map((row) => {
+    const tokens = row.kind === 'del' ? oldTokens[oldLineCount] : newTokens[newLineCount];
+    const oldNo = row.kind === 'add' ? null : ++oldLineCount;
+    const newNo = row.kind === 'del' ? null : ++newLineCount;
+    return { ...row, oldNo, newNo, tokens: tokens ?? [] };
+  });
+}
+
+/** Returns the runs of visible rows. A file with no change and no `=` row is visible whole. */
+export function selectHunks(
+  rows: AnnotatedRow[],
+  contextLineCount: number | 'all',
+): AnnotatedRow[][] {
+  const hasSelection = rows.some((row) => row.kind !== 'ctx' || row.isAlwaysVisible);
+  if (contextLineCount === 'all' || !hasSelection) return [rows];
+
+  const visibilities = rows.map((row, index) => {
+    const nearbyRows = rows.slice(
+      Math.max(0, index - contextLineCount),
+      index + contextLineCount + 1,
+    );
+    return row.isAlwaysVisible || nearbyRows.some(({ kind }) => kind !== 'ctx');
+  });
+
+  const hunks: AnnotatedRow[][] = [];
+  for (const [index, row] of rows.entries()) {
+    if (!visibilities[index]) continue;
+    if (!visibilities[index - 1]) hunks.push([]);
+    hunks.at(-1)?.push(row);
+  }
+  return hunks;
+}
+
+function removeLeadingCharacters(tokens: SyntaxToken[], characterCount: number): SyntaxToken[] {
+  const [firstToken, ...otherTokens] = tokens;
+  if (!firstToken) return [];
+  if (firstToken.text.length <= characterCount) {
+    return removeLeadingCharacters(otherTokens, characterCount - firstToken.text.length);
+  }
+  return [{ ...firstToken, text: firstToken.text.slice(characterCount) }, ...otherTokens];
+}
+
+export function removeCommonIndentation(rows: AnnotatedRow[]): AnnotatedRow[] {
+  const indentWidths = rows.filter((row) => row.text !== '').map((row) => row.text.search(/\S/));
+  const commonWidth = Math.min(...indentWidths);
+  return rows.map((row) => ({
+    ...row,
+    text: row.text.slice(commonWidth),
+    tokens: removeLeadingCharacters(row.tokens, commonWidth),
+  }));
+}
+
+export function createCodeLine(tokens: SyntaxToken[]): CodeLine {
+  return { text: tokens.map((token) => token.text).join(''), syntax: encodeSyntaxTokens(tokens) };
+}
+
+/** Assigns consecutive line ids, continuing after `precedingLineCount` lines. */
+export function createDiffLines(rows: AnnotatedRow[], precedingLineCount = 0): DiffLine[] {
+  return rows.map(({ kind, oldNo, newNo, tokens }, index) => ({
+    lineId: `L${precedingLineCount + index + 1}`,
+    kind,
+    oldNo,
+    newNo,
+    ...createCodeLine(tokens),
+  }));
+}
