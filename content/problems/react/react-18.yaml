@@ -1,0 +1,72 @@
+level: intermediate
+frameworkArea: Components
+topic: rendering
+title: Add an ingredient list to recipes
+description: >-
+  Recipes now list their ingredients, 20 at most, and cooks can hide the optional ones. `loadUnits`
+  parses the default from local settings or falls back to metric; the picker overrides it for this
+  visit only. `useRecipe` returns an empty recipe while loading and throws to our error boundary.
+verdictSummary: >-
+  Real rows are keyed by id, the settings are read only on mount, and the work done on each render is
+  too small to be worth caching.
+files:
+  - path: src/recipes/RecipeBody.tsx
+    contextLineCount: 1
+    diff: |
+      @@
+       import { useState } from 'react';
+
+       import { loadUnits } from '../settings/units';
+       import { SKELETON_ROW_COUNT, SkeletonRow, Switch } from '../ui';
+       import { IngredientRow } from './IngredientRow';
+       import { StepList } from './StepList';
+       import { UnitPicker } from './UnitPicker';
+       import { useRecipe } from './useRecipe';
+
+       type Props = { id: string };
+
+       export function RecipeBody({ id }: Props) {
+         const { recipe, isLoading } = useRecipe(id);
+      +  const [units, setUnits] = useState(loadUnits);
+      +  const [showAll, setShowAll] = useState(true);
+      +  const ingredients = recipe.ingredients.filter(
+      +    ({ isOptional }) => showAll || !isOptional,
+      +  );
+
+      =  return (
+           <article>
+      +      <UnitPicker value={units} onPick={setUnits} />
+      +      <Switch
+      +        label="Show optional ingredients"
+      +        checked={showAll}
+      +        onCheckedChange={setShowAll}
+      +      />
+      +      <ul aria-busy={isLoading}>
+      +        {isLoading &&
+      +          Array.from(
+      +            { length: SKELETON_ROW_COUNT },
+      +            (_, index) => (
+      +              <SkeletonRow key={index} />
+      +            ),
+      +          )}
+      +        {ingredients.map((ingredient) => (
+      +          <IngredientRow
+      +            key={ingredient.id}
+      +            ingredient={ingredient}
+      +            units={units}
+      +          />
+      +        ))}
+      +      </ul>
+             <StepList steps={recipe.steps} />
+           </article>
+         );
+       }
+issues: []
+safeLines:
+  - lineSelector: 'useState(loadUnits)'
+    reason: '`loadUnits` is passed without being called, so React runs it when the component mounts and not on later renders.'
+  - lineSelector: 'recipe.ingredients.filter('
+    reason: Filtering at most 20 ingredients on each render takes no noticeable time, so `useMemo` would gain nothing.
+  - lineSelector: 'key={index}'
+    reason: The loading placeholders are fixed in number, hold no state and never move, so the index is a stable key.
+glossaryIds: [lazy-initializer, memoization, list-key]
