@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { CATEGORIES, FRAMEWORKS, LEVELS, TONES } from './taxonomy';
 
-export const MAX_ISSUE_LINE_COUNT = 5;
-
 const textSchema = z.string().min(1);
 
 const codeLineSchema = z.object({
@@ -24,7 +22,7 @@ const diffFileSchema = z.object({ path: textSchema, lines: z.array(diffLineSchem
 const issueSchema = z.object({
   issueId: textSchema,
   /** A flag on any of these lines counts. The first one is shown when the issue is missed. */
-  lineIds: z.array(textSchema).min(1).max(MAX_ISSUE_LINE_COUNT),
+  lineIds: z.tuple([textSchema], textSchema),
   category: z.enum(CATEGORIES),
   tag: textSchema,
   title: textSchema,

@@ -1,5 +1,7 @@
 import type { DiffFile, DiffLine, Issue, Problem } from './content-schema';
 
+export const DIFF_SIGNS: Record<DiffLine['kind'], string> = { add: '+', del: '-', ctx: ' ' };
+
 export interface LineLocation {
   path: string;
   line: DiffLine;
@@ -39,4 +41,10 @@ export function getFileName(path: string): string {
 export function getFixFiles({ fixDiff }: Issue): DiffFile[] {
   const paths = [...new Set(fixDiff.map((line) => line.path))];
   return paths.map((path) => ({ path, lines: fixDiff.filter((line) => line.path === path) }));
+}
+
+/** Returns the number of leading spaces that all non-empty `lines` share. */
+export function getCommonIndentWidth(lines: { text: string }[]): number {
+  const widths = lines.filter(({ text }) => text !== '').map(({ text }) => text.search(/\S/));
+  return widths.length > 0 ? Math.min(...widths) : 0;
 }

@@ -7,15 +7,6 @@ export interface Flag {
   category: Category;
 }
 
-export function findFlag(flags: Flag[], lineId: string): Flag | undefined {
-  return flags.find((flag) => flag.lineId === lineId);
-}
-
-/** At the limit, only a line that already has a flag can be edited. */
-export function canFlagLine(flags: Flag[], lineId: string): boolean {
-  return flags.length < MAX_FLAG_COUNT || findFlag(flags, lineId) !== undefined;
-}
-
 export function removeFlag(flags: Flag[], lineId: string): Flag[] {
   return flags.filter((flag) => flag.lineId !== lineId);
 }

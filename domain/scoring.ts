@@ -1,5 +1,6 @@
 import type { Issue, Problem } from './content-schema';
 import type { Flag } from './flags';
+import type { Category } from './taxonomy';
 
 export type Outcome = 'hit' | 'wrongCategory' | 'missed';
 
@@ -11,8 +12,10 @@ const APPROVAL_POINTS = 1;
 export interface IssueResult {
   issue: Issue;
   outcome: Outcome;
-  /** The flag that counted. Absent when the issue was missed. */
-  flag?: Flag;
+  /** The line of the flag that counted, or the issue's first line when it was missed. */
+  lineId: string;
+  /** The category of the flag that counted. Absent when the issue was missed. */
+  category?: Category;
 }
 
 export interface AttemptResult {
@@ -34,9 +37,9 @@ function scoreIssue(issue: Issue, flags: Flag[]): IssueResult {
   const issueFlags = issue.lineIds.flatMap((id) => flags.filter((flag) => flag.lineId === id));
   const correctFlag = issueFlags.find((flag) => flag.category === issue.category);
 
-  if (correctFlag) return { issue, outcome: 'hit', flag: correctFlag };
-  if (issueFlags.length > 0) return { issue, outcome: 'wrongCategory', flag: issueFlags[0] };
-  return { issue, outcome: 'missed' };
+  if (correctFlag) return { issue, outcome: 'hit', ...correctFlag };
+  if (issueFlags[0]) return { issue, outcome: 'wrongCategory', ...issueFlags[0] };
+  return { issue, outcome: 'missed', lineId: issue.lineIds[0] };
 }
 
 /** Scores a submission. An empty `flags` array is an approval. */

@@ -38,3 +38,15 @@ export function decodeSyntaxTokens(text: string, syntax: string): SyntaxToken[] 
   }
   return tokens;
 }
+
+export function removeLeadingCharacters(
+  tokens: SyntaxToken[],
+  characterCount: number,
+): SyntaxToken[] {
+  const [firstToken, ...otherTokens] = tokens;
+  if (!firstToken) return [];
+  if (firstToken.text.length <= characterCount) {
+    return removeLeadingCharacters(otherTokens, characterCount - firstToken.text.length);
+  }
+  return [{ ...firstToken, text: firstToken.text.slice(characterCount) }, ...otherTokens];
+}

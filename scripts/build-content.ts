@@ -29,9 +29,9 @@ async function buildContent(): Promise<void> {
   const outputs = {
     'problems.json': problems,
     'topics.json': compileTopicFiles(listContentFiles('topics'), tokenize),
-    'glossary.json': listContentFiles('glossary').map((filePath) =>
-      compileGlossaryTermFile(filePath, tokenize),
-    ),
+    'glossary.json': listContentFiles('glossary')
+      .map((filePath) => compileGlossaryTermFile(filePath, tokenize))
+      .sort((first, second) => first.term.localeCompare(second.term, 'en')),
     'wording-items.json': listContentFiles('wording-items').map((filePath) =>
       compileWordingItemFile(filePath, tokenize),
     ),

@@ -1,18 +1,16 @@
 import { parseArgs } from 'node:util';
 
-import type { DiffFile, DiffLine, Problem } from '@/domain/content-schema';
-import { countHiddenLines, getFixFiles, getLineNumber } from '@/domain/diff';
+import type { DiffFile, Problem } from '@/domain/content-schema';
+import { countHiddenLines, DIFF_SIGNS, getFixFiles, getLineNumber } from '@/domain/diff';
 
 import { compileProblemFile } from './content/compile-problem';
 import { listContentFiles } from './content/content-directory';
 import { runCommand } from './run-command';
 
-const SIGNS: Record<DiffLine['kind'], string> = { add: '+', del: '-', ctx: ' ' };
-
 function formatFile({ path, lines }: DiffFile): string[] {
   const rows = lines.flatMap((line, index) => {
     const lineNumber = String(getLineNumber(line)).padStart(3);
-    const row = `${line.lineId.padEnd(4)}${lineNumber} ${SIGNS[line.kind]} ${line.text}`;
+    const row = `${line.lineId.padEnd(4)}${lineNumber} ${DIFF_SIGNS[line.kind]} ${line.text}`;
     const hiddenLineCount = countHiddenLines(lines[index - 1], line);
     return hiddenLineCount > 0 ? [`          ... ${hiddenLineCount} unchanged lines`, row] : [row];
   });

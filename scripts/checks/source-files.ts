@@ -1,10 +1,7 @@
-import type { Problem } from '@/domain/content-schema';
-
 import { REVISIONS, type CompiledProblem, type Revision } from '../content/compile-problem';
 import { getLanguage, type Language } from '../content/tokenizer';
 
-export interface SourceFile {
-  problem: Problem;
+export interface SourceFile extends Omit<CompiledProblem, 'sourceTrees'> {
   revision: Revision;
   path: string;
   text: string;
@@ -12,11 +9,11 @@ export interface SourceFile {
 
 /** Lists both revisions of every file in `language`. */
 export function listSourceFiles(problems: CompiledProblem[], language: Language): SourceFile[] {
-  return problems.flatMap(({ problem, sourceTrees }) =>
+  return problems.flatMap(({ sourceTrees, ...answerKey }) =>
     REVISIONS.flatMap((revision) =>
       Object.entries(sourceTrees[revision])
         .filter(([path]) => getLanguage(path) === language)
-        .map(([path, lines]) => ({ problem, revision, path, text: lines.join('\n') })),
+        .map(([path, lines]) => ({ ...answerKey, revision, path, text: lines.join('\n') })),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_ISSUE_LINE_COUNT, type DiffLine, type Problem } from '@/domain/content-schema';
+import type { DiffLine, Problem } from '@/domain/content-schema';
 import { getLineLocation, getProblemLines } from '@/domain/diff';
 
 import type { KnownIds } from '../content/content-directory';
@@ -7,6 +7,7 @@ import {
   FRAMEWORK_AREAS,
   LEVEL_RULES,
   MAX_COLUMN_COUNT,
+  MAX_ISSUE_LINE_COUNT,
   type CountRange,
 } from '../content/curriculum';
 

@@ -23,6 +23,7 @@ export type Revision = (typeof REVISIONS)[number];
 export interface CompiledProblem {
   problem: Problem;
   sourceTrees: Record<Revision, SourceTree>;
+  safeLinesAfterFix: string[];
 }
 
 interface PullRequest {
@@ -55,15 +56,17 @@ function compileIssue(
   { visibleLines, headTree }: PullRequest,
   tokenize: Tokenizer,
 ): Issue {
-  const lineIds = lineSelectors.map((selector, index) =>
+  const [firstLineId, ...otherLineIds] = lineSelectors.map((selector, index) =>
     prefixAuthoringErrors(`${field}.lineSelectors[${index}]`, () =>
       resolveLineSelector(visibleLines, selector),
     ),
   );
+  if (!firstLineId)
+    throw new AuthoringError(`${field}.lineSelectors has 0 lines, expected at least 1`);
   const fixDiff = prefixAuthoringErrors(`${field}.fix`, () =>
     createFixDiff(headTree, applyFix(headTree, fix), tokenize),
   );
-  return { issueId: id, lineIds, ...fields, fixDiff };
+  return { issueId: id, lineIds: [firstLineId, ...otherLineIds], ...fields, fixDiff };
 }
 
 function applyAllFixes(headTree: SourceTree, issues: IssueDefinition[]): SourceTree {
@@ -83,7 +86,7 @@ export function getFrameworkFromId(id: string): Framework {
 }
 
 export function compileProblem(
-  definition: ProblemDefinition,
+  { safeLinesAfterFix, ...definition }: ProblemDefinition,
   id: string,
   tokenize: Tokenizer = tokenizeAsPlainText,
 ): CompiledProblem {
@@ -104,6 +107,7 @@ export function compileProblem(
   return {
     problem: { id, framework, estMinutes, ...definition, files, issues, safeLines },
     sourceTrees: { head: headTree, fixed: applyAllFixes(headTree, definition.issues) },
+    safeLinesAfterFix,
   };
 }
 

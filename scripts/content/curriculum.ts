@@ -1,6 +1,7 @@
 import type { Category, Framework, Level } from '@/domain/taxonomy';
 
 export const MAX_COLUMN_COUNT = 60;
+export const MAX_ISSUE_LINE_COUNT = 5;
 
 export const FRAMEWORK_AREAS: Record<Framework, string[]> = {
   laravel: ['Controller', 'Eloquent', 'FormRequest', 'Blade', 'Migration'],

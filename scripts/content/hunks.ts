@@ -1,5 +1,10 @@
 import type { CodeLine, DiffLine } from '@/domain/content-schema';
-import { encodeSyntaxTokens, type SyntaxToken } from '@/domain/syntax-tokens';
+import { getCommonIndentWidth } from '@/domain/diff';
+import {
+  encodeSyntaxTokens,
+  removeLeadingCharacters,
+  type SyntaxToken,
+} from '@/domain/syntax-tokens';
 
 import { getNewLines, getOldLines, type DiffRow } from './diff-block';
 import type { Language, Tokenizer } from './tokenizer';
@@ -52,18 +57,8 @@ export function selectHunks(
   return hunks;
 }
 
-function removeLeadingCharacters(tokens: SyntaxToken[], characterCount: number): SyntaxToken[] {
-  const [firstToken, ...otherTokens] = tokens;
-  if (!firstToken) return [];
-  if (firstToken.text.length <= characterCount) {
-    return removeLeadingCharacters(otherTokens, characterCount - firstToken.text.length);
-  }
-  return [{ ...firstToken, text: firstToken.text.slice(characterCount) }, ...otherTokens];
-}
-
 export function removeCommonIndentation(rows: AnnotatedRow[]): AnnotatedRow[] {
-  const indentWidths = rows.filter((row) => row.text !== '').map((row) => row.text.search(/\S/));
-  const commonWidth = Math.min(...indentWidths);
+  const commonWidth = getCommonIndentWidth(rows);
   return rows.map((row) => ({
     ...row,
     text: row.text.slice(commonWidth),

@@ -38,6 +38,8 @@ export const problemDefinitionSchema = z.strictObject({
   files: z.array(fileSchema).min(1),
   issues: z.array(issueSchema),
   safeLines: z.array(z.strictObject({ lineSelector: lineSelectorSchema, reason: proseSchema })),
+  /** Substrings of lines that still look suspect after a fix has made them safe. */
+  safeLinesAfterFix: z.array(z.string().min(1)).default([]),
   glossaryIds: z.array(z.string()).default([]),
 });
 
