@@ -1,4 +1,4 @@
 term: Idempotency key
 definition: >-
-  A value sent with a request to identify one operation. A server that sees the same key again does
-  not repeat the operation, which makes a retry safe.
+  A value sent with a request to identify one operation. A server that supports such keys does not
+  repeat the operation when it sees the same one again, which makes a retry safe.

@@ -5,4 +5,5 @@ definition: >-
 codeExample:
   language: php
   code: |
+    // Inside a transaction
     Auction::lockForUpdate()->find($id);

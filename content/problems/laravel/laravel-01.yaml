@@ -6,7 +6,8 @@ description: >-
   Support staff can now narrow our 900 customers by any part of an email address. The route already
   checks that the user is staff, and `SearchRequest` limits `email` to an optional string of 255
   characters.
-verdictSummary: The search works for ordinary addresses, but whatever is typed into it runs as SQL.
+verdictSummary: >-
+  The search works for ordinary addresses, but a crafted one runs as SQL and can read other tables.
 files:
   - path: app/Http/Controllers/CustomerController.php
     contextLineCount: 2
@@ -54,7 +55,7 @@ issues:
     reviewComment: >-
       `email` goes from the request straight into the SQL text, so a crafted search can read other
       tables. Could you use `whereLike`, which sends it as a bound parameter?
-    glossaryIds: [sql-injection, bound-parameter]
+    glossaryIds: [sql-injection, bound-parameter, subquery]
     fix:
       - path: app/Http/Controllers/CustomerController.php
         diff: |

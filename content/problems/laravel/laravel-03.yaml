@@ -3,8 +3,8 @@ frameworkArea: FormRequest
 topic: validation
 title: Add a quantity field to the supply request form
 description: >-
-  Employees can now ask for 1 to 99 of an item, with an optional date. The limit is there to catch
-  typos, since the office manager approves every request anyway. The route requires sign-in, and the
+  Employees can now ask for 1 to 99 of an item, with an optional date, and the office manager sees
+  both when approving the request. The route requires sign-in and saves the validated data. The
   Blade inputs and table columns are already merged.
 verdictSummary: The limit of 99 counts characters, so a request for 500 staplers, or for 0, is accepted.
 files:

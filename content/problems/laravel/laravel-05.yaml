@@ -3,9 +3,9 @@ frameworkArea: Controller
 topic: transactions
 title: Create invoices with line items
 description: >-
-  The invoice form now takes 1 to 10 line items instead of one amount. The nightly run bills each
-  saved invoice for the sum of its items, so it expects all of them. `store()` takes an
-  `InvoiceRequest`, which authorizes the user and validates every field and item.
+  The invoice form now takes 1 to 10 line items instead of one amount, and the nightly run bills
+  each saved invoice for their sum. A migration in this release turns old amounts into items and
+  drops `amount_cents`. `InvoiceRequest` authorizes the user and validates every field and item.
 verdictSummary: >-
   If saving one item fails, the invoice stays behind with only some of its items, and the client is
   billed the wrong amount.

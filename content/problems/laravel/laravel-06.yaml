@@ -4,8 +4,8 @@ topic: maintainability
 title: Add a scope for shippable orders
 description: >-
   The warehouse screen will page through orders that are paid, packed or due to be resent, have an
-  address and are not on hold. `status` is an indexed integer column. On staging, this scope returns
-  the same orders as the warehouse's own list.
+  address and are not on hold. The warehouse team has signed off on the list in staging. Like the
+  refunds screen, it filters on the indexed `status` column.
 verdictSummary: >-
   The scope returns the right orders, but nobody can tell which ones without looking up what 2, 5
   and 7 stand for.

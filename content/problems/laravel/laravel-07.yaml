@@ -7,8 +7,8 @@ description: >-
   get an empty cell. The route is limited to agents, who may see every ticket, and no model loads
   relationships automatically.
 verdictSummary: >-
-  The controller fetches the assignees and reply counts up front, so 40 tickets take no more queries
-  than one. Unassigned tickets are handled, and every value is escaped.
+  The controller fetches the assignees and reply counts up front, so a page of 40 tickets takes
+  three queries in all. Unassigned tickets are handled, and every value is escaped.
 files:
   - path: resources/views/tickets/index.blade.php
     contextLineCount: 2

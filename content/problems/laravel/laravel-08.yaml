@@ -3,26 +3,27 @@ frameworkArea: Migration
 topic: validation
 title: Allow longer product subtitles
 description: >-
-  Marketing keeps hitting the 120-character limit on the optional subtitle, so this raises it to
-  500. The form's rule follows in the next PR. We run Laravel 12 with MySQL in strict mode, so a
+  Marketing keeps hitting the 120-character limit on a book's optional subtitle, so this raises it
+  to 500. The form's rule follows in the next PR. We run Laravel 12 with MySQL in strict mode, so a
   rollback will stop rather than cut longer text, which is what we want.
 verdictSummary: >-
-  The longer column no longer accepts null. The migration fails if any product lacks a subtitle, and
+  The longer column no longer accepts null. The migration fails if any book lacks a subtitle, and
   otherwise the next save without one does.
 files:
-  - path: database/migrations/2026_03_09_101500_widen_product_subtitle.php
+  - path: database/migrations/2026_03_09_101500_widen_book_subtitle.php
     diff: |
       @@
       +<?php
       +
       +use Illuminate\Database\Migrations\Migration;
+      +use Illuminate\Database\Schema\Blueprint;
       +use Illuminate\Support\Facades\Schema;
       +
       +return new class extends Migration
       +{
       +    public function up(): void
       +    {
-      +        Schema::table('products', function ($table) {
+      +        Schema::table('books', function (Blueprint $table) {
       +            $table->string('subtitle', 500)
       +                ->change();
       +        });
@@ -30,7 +31,7 @@ files:
       +
       +    public function down(): void
       +    {
-      +        Schema::table('products', function ($table) {
+      +        Schema::table('books', function (Blueprint $table) {
       +            $table->string('subtitle', 120)
       +                ->nullable()
       +                ->change();
@@ -49,15 +50,15 @@ issues:
     explanation: >-
       `change()` replaces the column's whole definition, so any modifier that is not repeated is
       dropped. `down()` shows that `subtitle` was nullable, but `up()` leaves that out and makes it
-      `NOT NULL`. One product with a null subtitle is enough for MySQL to refuse the migration. If
-      there is none, it runs, and saving a product without a subtitle crashes from then on.
+      `NOT NULL`. One book with a null subtitle is enough for MySQL to refuse the migration. If
+      there is none, it runs, and saving a book without a subtitle crashes from then on.
     detectionHint: A `change()` that leaves out a modifier the column already has, such as `nullable()` or `default()`.
     reviewComment: >-
       `change()` drops modifiers that aren't restated, so this makes `subtitle` `NOT NULL` and fails
-      on products that have none. Please repeat `nullable()` in `up()`.
+      on books that have none. Please repeat `nullable()` in `up()`.
     glossaryIds: [migration, nullable-column, column-modifier]
     fix:
-      - path: database/migrations/2026_03_09_101500_widen_product_subtitle.php
+      - path: database/migrations/2026_03_09_101500_widen_book_subtitle.php
         diff: |
           @@
                        $table->string('subtitle', 500)

@@ -4,8 +4,8 @@ topic: maintainability
 title: Add project archiving
 description: >-
   Owners can archive a finished project and land back on the project list with a confirmation. The
-  POST route, the policy and the `archived_at` column are already merged. Archiving from the mobile
-  API is planned for next month.
+  POST route, the policy and the `archived_at` column are already merged, and so is the list's
+  Archived tab.
 verdictSummary: >-
   Archiving works from this page, but the model now decides what the browser shows. Any other caller
   would get a flash message and a redirect too.
@@ -87,12 +87,14 @@ issues:
     title: The model builds the HTTP response
     explanation: >-
       `Project::archive()` does two jobs: it changes the project, and it chooses the message and the
-      page that the browser sees next. The second job belongs to the controller. When the mobile API
-      calls this method, it will get a redirect to a web page and a flash message that nobody reads.
+      page that the browser sees next. The second job belongs to the controller. If an API endpoint
+      or a nightly cleanup calls this method, it gets a redirect to a web page and a flash message
+      that nobody reads.
     detectionHint: A model method that uses the session, the request, a view or a redirect.
     reviewComment: >-
-      The flash message and the redirect tie `archive()` to one web page, so the API can't reuse it
-      cleanly. How about moving both to the controller and letting the model only save?
+      The flash message and the redirect tie `archive()` to one web page, so an API or a command
+      can't reuse it cleanly. How about moving both to the controller and letting the model only
+      save?
     glossaryIds: [single-responsibility, flash-message]
     fix:
       - path: app/Http/Controllers/ProjectController.php

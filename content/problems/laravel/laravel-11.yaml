@@ -3,9 +3,9 @@ frameworkArea: FormRequest
 topic: validation
 title: Ask for the party size on reservations
 description: >-
-  Guests now say how many are coming, from 1 to 12, and may leave a short note. The booking form is
-  public and its route is rate limited. The inputs and columns are already merged, and the
-  controller saves the validated data.
+  Anyone who books a table on our website now says how many are coming, from 1 to 12, and may leave
+  a short note. The inputs and columns are already merged, and the same rate-limited route saves the
+  validated data.
 verdictSummary: >-
   The party size is checked as a whole number from 1 to 12, the note can be left blank, and a public
   form has no permission to check.
@@ -42,7 +42,11 @@ files:
       +                'string',
       +                'max:200',
       +            ],
-                   'name' => ['required', 'string', 'max:100'],
+                   'name' => [
+                       'required',
+                       'string',
+                       'max:100',
+                   ],
                    'slot' => ['required', new OpenSlot],
                    'email' => ['required', 'email', 'max:255'],
                ];

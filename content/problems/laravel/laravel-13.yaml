@@ -3,9 +3,9 @@ frameworkArea: Controller
 topic: sql-injection
 title: Add sorting and a price range to the catalog
 description: >-
-  Shoppers can now sort the public catalog of about 1,200 products and narrow it by price.
-  `CatalogRequest` fills in a default for each missing parameter, then checks that the two prices
-  are numbers in the right order and that `sort` and `direction` are strings.
+  Shoppers can now sort the public catalog of about 1,200 products by name, price or popularity, and
+  narrow it by price. `CatalogRequest` fills in a default for each missing parameter and checks the
+  types: the prices are numbers, lowest first, and the rest is text.
 verdictSummary: >-
   Any visitor can add their own SQL to the catalog query through `direction`, and the price limits
   have names that say nothing about them.
@@ -28,11 +28,12 @@ files:
       +        $x1 = $request->validated('min_price');
       +        $tmp = $request->validated('max_price');
       +        $sort = $request->validated('sort');
-      +        $direction = $request->validated('direction');
+      +        $direction = $request
+      +            ->validated('direction');
       +
       +        $sortSql = match ($sort) {
       +            'price' => 'price',
-      +            'discount' => '(list_price - price)',
+      +            'popularity' => '(sales + likes)',
       +            default => 'name',
       +        };
       +
@@ -63,13 +64,13 @@ issues:
   - id: direction-in-raw-sql
     category: security
     tag: SQL injection
-    lineSelectors: ['orderByRaw', '$direction = ', 'function index']
+    lineSelectors: ['orderByRaw', '$direction = ', "validated('direction')", 'function index']
     title: The sort direction runs as SQL
     explanation: >-
       The `match` limits what is sorted, but `direction` only has to be a string, and `orderByRaw`
-      adds it to the query unchanged. A visitor can send `asc, (select ...)` to sort by a subquery
-      on the `users` table. The order of the products then answers one yes-or-no question per
-      request, which is enough to read a password hash.
+      adds it to the query unchanged. A visitor can send `asc, (select ...)` to sort products of the
+      same price by a subquery on the `users` table. Their order then answers one yes-or-no question
+      per request, which is enough to read a password hash.
     detectionHint: >-
       Raw SQL built from several variables. Trace each one back to the request, even when the first
       turns out to be safe.
@@ -82,7 +83,8 @@ issues:
       - path: app/Http/Controllers/CatalogController.php
         diff: |
           @@
-          -        $direction = $request->validated('direction');
+          -        $direction = $request
+          -            ->validated('direction');
           +        $direction = match ($request->validated('direction')) {
           +            'desc' => 'desc',
           +            default => 'asc',

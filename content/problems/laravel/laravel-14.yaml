@@ -3,10 +3,10 @@ frameworkArea: Controller
 topic: transactions
 title: Send a receipt after checkout
 description: >-
-  Checkout now emails a receipt, and saves the shipping fee that the cart page quotes so the receipt
-  can list it. Jobs go to Redis with `after_commit` off and get one attempt. The form request
-  already authorizes and validates the cart. `reserveStock()` throws when an item has sold out, and
-  our exception handler shows that to the buyer.
+  Checkout now emails a receipt. So that it can list the fee that the cart page quotes, we also fill
+  the existing `shipping_fee` column; the amount charged stays the same. `CheckoutRequest`
+  authorizes and validates the cart. `SendReceipt` is an existing job on our Redis queue, where
+  `after_commit` is off.
 verdictSummary: >-
   Some buyers get no receipt, because the job can start before their order is committed. The
   shipping rule also exists twice, so the next change to it can make the cart and the order disagree.

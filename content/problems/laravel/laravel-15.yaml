@@ -3,9 +3,9 @@ frameworkArea: Eloquent
 topic: sql-injection
 title: Rank suppliers by lead time
 description: >-
-  Buyers can now rank our 300 suppliers by lead time and hide those with too little stock.
-  Suppliers that have not quoted their times come last. The route is limited to buyers, and
-  `SupplierRequest` requires `units` as a positive integer and `sort` as a string.
+  Buyers can now rank our 300 suppliers by lead time, with those that have not quoted one at the
+  end, and hide any with too little stock. `SupplierRequest` checks the buyer's role and requires
+  `units` as a positive integer and `sort` as `fastest` or `slowest`.
 verdictSummary: >-
   No request text reaches the three raw clauses. The unit count is bound, the direction is one of
   two literals, and the rest is fixed SQL.
@@ -71,7 +71,7 @@ files:
       +        Builder $query,
       +        string $sort,
       +    ): void {
-      +        $direction = match ($sort) {
+      +        $order = match ($sort) {
       +            'slowest' => 'desc',
       +            default => 'asc',
       +        };
@@ -79,7 +79,7 @@ files:
       +        $query->selectRaw(
       +            'prep_days + ship_days as lead_days',
       +        )->orderByRaw(
-      +            "lead_days is null, lead_days $direction",
+      +            "lead_days is null, lead_days $order",
       +        );
       +    }
 
@@ -90,9 +90,9 @@ files:
        }
 issues: []
 safeLines:
-  - lineSelector: 'lead_days $direction'
+  - lineSelector: 'lead_days $order'
     reason: >-
-      `$direction` is interpolated, but the `match` above can only make it `asc` or `desc`, whatever
+      `$order` is interpolated, but the `match` above can only make it `asc` or `desc`, whatever
       the request sends.
   - lineSelector: 'pallet_size >= ?'
     reason: The requested unit count replaces the `?` as a bound parameter, so it never becomes SQL text.

@@ -3,10 +3,10 @@ frameworkArea: Blade
 topic: xss
 title: Add a website link and badge to profiles
 description: >-
-  Members can now link to their own site from their public profile card. The full-size card also
-  shows a badge for available mentors who have badges turned on; no other page needs that check.
-  The columns and the form field already exist, and the controller saves what `ProfileRequest`
-  validates.
+  Members can now link to their own site from their public profile card. They enter the full address
+  in the profile form's `type="url"` field, which is already merged along with its column, and the
+  controller saves what `ProfileRequest` validates. Mentors also get a badge, except on cards that
+  are compact, embedded or have badges turned off.
 verdictSummary: >-
   A member can save a link that runs their script as whoever clicks it, and one badge sits under
   four levels of conditions.
@@ -26,11 +26,10 @@ files:
            public function rules(): array
            {
       =        return [
-      =            'name' => ['required', 'string', 'max:80'],
-                   'bio' => ['nullable', 'string', 'max:500'],
-      +            'website' => ['nullable', 'string', 'max:255'],
-                   'shows_badges' => ['boolean'],
-      =            'is_available' => ['boolean'],
+      =            'name' => 'required|string|max:80',
+                   'bio' => 'nullable|string|max:500',
+      +            'website' => 'nullable|string|max:255',
+                   'city' => 'nullable|string|max:80',
       =        ];
            }
 
@@ -43,18 +42,23 @@ files:
     contextLineCount: all
     diff: |
       @@
-       @props(['member', 'isFullSize' => true])
+       @props([
+           'member',
+           'isCompact' => false,
+           'isEmbedded' => false,
+           'showsBadges' => true,
+       ])
 
        <h2>{{ $member->name }}</h2>
-      +@if ($isFullSize)
-      +    @if ($member->shows_badges)
-      +        @if ($member->is_mentor)
-      +            @if ($member->is_available)
+      +@unless ($isCompact)
+      +    @if ($showsBadges)
+      +        @unless ($isEmbedded)
+      +            @if ($member->is_mentor)
       +                <x-badge>Mentor</x-badge>
       +            @endif
-      +        @endif
+      +        @endunless
       +    @endif
-      +@endif
+      +@endunless
 
       -<p>{{ $member->bio }}</p>
       +<p class="mb-2">{{ $member->bio }}</p>
@@ -70,10 +74,10 @@ issues:
     lineSelectors: ['<a href', "'website' =>", '@if ($member->website)']
     title: The website link can run a script
     explanation: >-
-      The rules accept any short string, so a member can save `javascript:alert(1)` as their website.
-      `{{ }}` escapes characters such as quotes and angle brackets, and that value has none, so it
-      reaches `href` unchanged. When a visitor clicks the link, the script runs on your site with
-      that visitor's session.
+      The rules accept any short string, so a member can save `javascript:alert(1)`, which the
+      browser's URL field also accepts. `{{ }}` escapes characters such as quotes and angle
+      brackets, and that value has none, so it reaches `href` unchanged. When a visitor clicks the
+      link, the script runs on your site with that visitor's session.
     detectionHint: A user's value that fills a whole `href`, with no rule that limits it to `http` and `https`.
     reviewComment: >-
       `website` can be a `javascript:` URL, which escaping doesn't stop, so the link can run a script
@@ -83,27 +87,24 @@ issues:
       - path: app/Http/Requests/ProfileRequest.php
         diff: |
           @@
-          -            'website' => ['nullable', 'string', 'max:255'],
-          +            'website' => [
-          +                'nullable',
-          +                'url:http,https',
-          +                'max:255',
-          +            ],
+          -            'website' => 'nullable|string|max:255',
+          +            'website' => 'nullable|url:http,https|max:255',
   - id: nested-badge-conditions
     category: readability
     tag: Deep nesting
     lineSelectors:
-      - '@if ($isFullSize)'
-      - '@if ($member->shows_badges)'
+      - '@unless ($isCompact)'
+      - '@if ($showsBadges)'
+      - '@unless ($isEmbedded)'
       - '@if ($member->is_mentor)'
-      - '@if ($member->is_available)'
       - '<x-badge>'
     title: Four nested conditions guard one badge
     explanation: >-
-      The badge appears at the right times, but four nested `@if` blocks suggest four separate
-      decisions. A reader has to pair each one with its `@endif` to learn that none has an `@else`
-      or any content of its own. One condition joined with `&&` says the same thing directly.
-    detectionHint: An `@if` whose only content is another `@if`.
+      The badge appears at the right times, but four nested blocks suggest four separate decisions.
+      A reader has to switch between `@unless` and `@if` at each level, and find where each one
+      ends, to learn that none has an `@else` or any content of its own. One condition joined with
+      `&&` says the same thing directly.
+    detectionHint: An `@if` or `@unless` whose only content is another one.
     reviewComment: >-
       These four levels have a single outcome, which takes a while to see. Could they be one `@if`
       joined with `&&`?
@@ -112,21 +113,23 @@ issues:
       - path: resources/views/components/profile-card.blade.php
         diff: |
           @@
-          -@if ($isFullSize)
-          -    @if ($member->shows_badges)
-          -        @if ($member->is_mentor)
-          -            @if ($member->is_available)
+          -@unless ($isCompact)
+          -    @if ($showsBadges)
+          -        @unless ($isEmbedded)
+          -            @if ($member->is_mentor)
           -                <x-badge>Mentor</x-badge>
           -            @endif
-          -        @endif
+          -        @endunless
           -    @endif
+          -@endunless
           +@if (
-          +    $isFullSize
-          +    && $member->shows_badges
-          +    && $member->is_mentor
-          +    && $member->is_available
+          +    $member->is_mentor
+          +    && $showsBadges
+          +    && ! $isCompact
+          +    && ! $isEmbedded
           +)
           +    <x-badge>Mentor</x-badge>
+          +@endif
 safeLines:
   - lineSelector: 'class="mb-2"'
     reason: The bio can be any text too, but it is printed between tags, where the escaping of `{{ }}` is enough.

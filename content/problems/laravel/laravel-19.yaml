@@ -4,8 +4,8 @@ topic: sql-injection
 title: Archive several tasks at once
 description: >-
   A board's owner (`owner_id`) can now select up to 100 tasks and archive them together; other
-  members only read the board. The route's only middleware is `auth`. As in
-  our other endpoints, the form request covers access and input.
+  members only read the board. The page posts the selected IDs, such as `OPS-142`, to
+  `boards/{board}/archive`, a plain route in the `auth` group.
 verdictSummary: >-
   Any signed-in user can archive tasks on someone else's board, and one crafted ID archives every
   task in the database.
@@ -35,11 +35,11 @@ files:
       +    public function store(ArchiveRequest $request, Board $board)
       +    {
       +        $taskIds = $request->validated('ids');
-      +        $idList = implode(',', $taskIds);
+      +        $idList = implode("','", $taskIds);
       +
       +        $board->tasks()
       +            ->whereNull('archived_at')
-      +            ->whereRaw("id in ($idList)")
+      +            ->whereRaw("id in ('$idList')")
       +            ->update(['archived_at' => now()]);
       +
       +        return response()->noContent();
@@ -72,6 +72,7 @@ files:
       +    {
       +        return [
       +            'ids' => 'required|array|max:100',
+      +            'ids.*' => 'string|max:20',
       +        ];
       +    }
       +}
@@ -79,30 +80,25 @@ issues:
   - id: ids-in-raw-sql
     category: security
     tag: SQL injection
-    lineSelectors: ['whereRaw', 'implode', "validated('ids')", "'ids' =>", 'function rules']
-    title: Unchecked array elements become SQL
+    lineSelectors: ['whereRaw', 'implode', "validated('ids')", "'ids' =>", "'ids.*' =>"]
+    title: The selected IDs become part of the SQL
     explanation: >-
-      The `array` rule checks that `ids` is an array, not what its elements are, and `implode` copies
-      each element into the SQL text. Sending `0) or (1=1` as an ID produces `id in (0) or (1=1)`.
-      That is true for every row, so the update archives all tasks on all boards.
-    detectionHint: An `implode` that builds an `in (...)` list, and an `array` rule with no rule for its elements.
+      Each ID only has to be a short string, and `implode` copies it into the SQL text, where a
+      quote ends the value early. Sending `x') or ('1'='1` as an ID produces `id in ('x') or
+      ('1'='1')`. That is true for every row, so the update archives all tasks on all boards.
+    detectionHint: An `implode` that builds an `in (...)` list from request values, even validated ones.
     reviewComment: >-
-      The elements of `ids` can be any text and end up in raw SQL, so a caller can rewrite the
-      condition. Please use `whereIn`, which binds each one, and add an `integer` rule for `ids.*`.
+      The elements of `ids` can contain quotes and end up in raw SQL, so a caller can rewrite the
+      condition. Please use `whereIn`, which binds each one.
     glossaryIds: [sql-injection, bound-parameter]
     fix:
       - path: app/Http/Controllers/ArchivedTaskController.php
         diff: |
           @@
-          -        $idList = implode(',', $taskIds);
+          -        $idList = implode("','", $taskIds);
           @@
-          -            ->whereRaw("id in ($idList)")
+          -            ->whereRaw("id in ('$idList')")
           +            ->whereIn('id', $taskIds)
-      - path: app/Http/Requests/ArchiveRequest.php
-        diff: |
-          @@
-                       'ids' => 'required|array|max:100',
-          +            'ids.*' => 'integer',
   - id: missing-owner-check
     category: security
     tag: Authorization

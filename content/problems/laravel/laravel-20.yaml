@@ -26,9 +26,13 @@ files:
        {
       =    public function index(ListRequest $request)
            {
-               return Customer::orderBy('id')
+               $page = Customer::orderBy('id')
       +            ->inCountry()
                    ->paginate(100);
+
+      +        $page->getCollection()->append('last_paid_on');
+      +
+               return $page->withQueryString();
            }
        }
   - path: app/Models/Customer.php
@@ -47,8 +51,7 @@ files:
        {
            protected $hidden = ['tax_id', 'gateway_id'];
 
-      -    protected $appends = ['name'];
-      +    protected $appends = ['name', 'last_paid_on'];
+      =    protected $appends = ['name'];
       =
       =    public function payments(): HasMany
       =    {
@@ -86,15 +89,16 @@ issues:
     lineSelectors:
       - "->max('paid_on')"
       - 'getLastPaidOnAttribute'
-      - "'name', 'last_paid_on'"
+      - "append('last_paid_on')"
       - 'Customer::orderBy'
       - '->paginate('
     title: Every customer in the JSON runs a payment query
     explanation: >-
-      Laravel calls each accessor named in `$appends` whenever it turns a model into JSON. This one
-      queries `payments`, so a page of 100 customers sends 100 extra queries, although the diff has
-      no loop. Every other response that includes a customer now runs that query too.
-    detectionHint: An accessor that runs a query, especially when its name is in `$appends`.
+      `append()` makes Laravel call the accessor for each model when it turns the page into JSON.
+      This accessor queries `payments`, so a page of 100 customers sends 100 extra queries, although
+      the diff has no loop. `withMax` gets the same dates as part of the query that fetches the
+      customers.
+    detectionHint: An accessor that runs a query, especially when `append()` or `$appends` names it.
     reviewComment: >-
       Appending `last_paid_on` runs one query per serialized customer, so 100 for this list. I'd drop
       the accessor and select the date in the list query with `withMax`.
@@ -103,16 +107,16 @@ issues:
       - path: app/Http/Controllers/Api/CustomerController.php
         diff: |
           @@
-                   return Customer::orderBy('id')
+                   $page = Customer::orderBy('id')
           +            ->withMax(
           +                'payments as last_paid_on',
           +                'paid_on',
           +            )
+          @@
+          -        $page->getCollection()->append('last_paid_on');
+          -
       - path: app/Models/Customer.php
         diff: |
-          @@
-          -    protected $appends = ['name', 'last_paid_on'];
-          +    protected $appends = ['name'];
           @@
           -
           -    public function getLastPaidOnAttribute(): ?string

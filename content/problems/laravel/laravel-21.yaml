@@ -4,8 +4,8 @@ topic: maintainability
 title: Add overdue and reminder scopes to invoices
 description: >-
   An invoice is overdue when it still has a balance more than 3 days after its due date, and we then
-  remind the customer every 7 days. The daily job that sends the emails and calls `markReminded()`
-  comes in the next PR. `due_on` and `reminded_on` are existing, indexed date columns.
+  remind the customer every 7 days. This adds what the daily reminder job needs from the model,
+  using the indexed `due_on` and `reminded_on` columns, both cast to dates.
 verdictSummary: >-
   Each rule is written once with a named number, and the model changes nothing but its own row. The
   dates match the description, and the closure keeps `orWhere` from bypassing the overdue check.

@@ -3,12 +3,13 @@ frameworkArea: Controller
 topic: transactions
 title: Create a team at sign-up
 description: >-
-  This opens sign-up to the public. Each new user starts with a team, since the dashboard and every
-  page after it need one. The form posts `name`, `email` and `password`, and `SignUpRequest`
-  validates all three. The route is for guests and is rate limited.
+  This opens sign-up to the public. Each new user gets a team from the existing `createTeam()`,
+  since the dashboard and every page after it need one. A welcome step after the first sign-in asks
+  for a job title and a time zone. Each form request validates its form's fields. The sign-up route
+  is rate limited, and the welcome step is behind `auth`.
 verdictSummary: >-
-  Anyone can sign up as an admin by sending one extra field. When saving the team fails, the account
-  is created anyway and cannot open any page.
+  When saving the team fails, the account is created anyway and cannot open the dashboard. Any new
+  user can also become an admin by sending one extra field.
 files:
   - path: app/Http/Controllers/SignUpController.php
     contextLineCount: 1
@@ -19,7 +20,7 @@ files:
        namespace App\Http\Controllers;
 
        use App\Http\Requests\SignUpRequest;
-       use App\Models\Team;
+       use App\Http\Requests\WelcomeRequest;
        use App\Models\User;
        use Illuminate\Database\QueryException;
        use Illuminate\Support\Facades\DB;
@@ -34,20 +35,24 @@ files:
 
       +    public function store(SignUpRequest $request)
       +    {
-      +        $user = new User($request->all());
-      +        $team = new Team(['name' => 'My team']);
+      +        $input = $request->validated();
       +
-      +        DB::transaction(function () use ($user, $team) {
-      +            $user->save();
-      +
+      +        DB::transaction(function () use ($input) {
       +            try {
-      +                $user->ownedTeams()->save($team);
+      +                User::create($input)->createTeam();
       +            } catch (QueryException $exception) {
       +                Log::error($exception);
       +            }
       +        });
       +
       +        return to_route('login');
+      +    }
+      +
+      +    public function saveProfile(WelcomeRequest $request)
+      +    {
+      +        $request->user()->update($request->all());
+      +
+      +        return to_route('dashboard');
       +    }
 
            public function showTerms()
@@ -79,11 +84,16 @@ files:
       =            'password' => 'hashed',
       =        ];
       =    }
-      =
-      =    public function ownedTeams(): HasMany
-      =    {
-      =        return $this->hasMany(Team::class);
-      =    }
+
+           public function ownedTeams(): HasMany
+           {
+               return $this->hasMany(Team::class);
+           }
+
+           public function createTeam(): Team
+           {
+               return $this->ownedTeams()->create(['name' => 'My team']);
+           }
        }
 issues:
   - id: catch-prevents-rollback
@@ -93,7 +103,7 @@ issues:
       - 'catch (QueryException'
       - 'Log::error'
       - 'try {'
-      - '->save($team)'
+      - 'createTeam()'
       - 'DB::transaction'
     title: The user is committed even when the team fails
     explanation: >-
@@ -114,46 +124,39 @@ issues:
            use Illuminate\Support\Facades\DB;
           -use Illuminate\Support\Facades\Log;
           @@
-          -
           -            try {
-          -                $user->ownedTeams()->save($team);
+          -                User::create($input)->createTeam();
           -            } catch (QueryException $exception) {
           -                Log::error($exception);
           -            }
-          +            $user->ownedTeams()->save($team);
+          +            User::create($input)->createTeam();
   - id: admin-flag-assignable
     category: security
     tag: Mass assignment
     lineSelectors:
       - '$request->all()'
-      - '$user->save()'
+      - 'function saveProfile'
       - '$guarded = []'
       - "'is_admin'"
-    title: A visitor can sign up as an admin
+    title: A new user can make themselves an admin
     explanation: >-
-      Validation checks the three expected fields, but `$request->all()` still returns everything that
-      was posted. With `$guarded = []`, the model accepts any column from that array. A visitor who
-      adds `is_admin=1` to the form data gets an admin account.
+      Validation checks the job title and the time zone, but `$request->all()` still returns
+      everything that was posted. With `$guarded = []`, the model accepts any column from that
+      array. Anyone who signs up and adds `is_admin=1` to the welcome form's data becomes an admin.
     detectionHint: '`$request->all()` passed to a model, even when a form request has validated the input.'
     reviewComment: >-
-      `all()` includes fields that were never validated, so posting `is_admin=1` creates an admin.
-      Please use `validated()` here, and list the assignable columns in `$fillable`.
+      `all()` includes fields that were never validated, so posting `is_admin=1` makes the user an
+      admin. Please use `validated()` here, as `store()` does.
     glossaryIds: [mass-assignment, form-request]
     fix:
       - path: app/Http/Controllers/SignUpController.php
         diff: |
           @@
-          -        $user = new User($request->all());
-          +        $user = new User($request->validated());
-      - path: app/Models/User.php
-        diff: |
-          @@
-          -    protected $guarded = [];
-          +    protected $fillable = [
-          +        'name',
-          +        'email',
-          +        'password',
-          +    ];
+          -        $request->user()->update($request->all());
+          +        $request->user()
+          +            ->update($request->validated());
 safeLines:
+  - lineSelector: '$input = '
+    reason: '`validated()` returns only the fields that have rules, so an extra field in the sign-up form never reaches the model.'
   - lineSelector: "'password' => 'hashed'"
     reason: The `hashed` cast hashes the password when it is assigned, so the controller needs no `Hash::make`.

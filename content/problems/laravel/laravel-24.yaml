@@ -3,11 +3,11 @@ frameworkArea: Controller
 topic: transactions
 title: Add stock transfers between warehouses
 description: >-
-  Our 30 clerks, who work the same shift, can now move stock and list transfers. A local transfer
-  arrives at once. One that needs a truck leaves the source now; receiving it is a later PR. The
-  routes are staff only. `TransferRequest` requires and validates every field and checks that both
-  stock rows exist. `sourceStock()` and `targetStock()` are plain queries for those rows.
-  `OutOfStock` renders as a 409, and products are never deleted.
+  Our 30 warehouse clerks can now move stock and list transfers. A local transfer arrives at once.
+  One that needs a truck leaves the source now; receiving it is a later PR. The routes are staff
+  only. `TransferRequest` requires and validates every field and checks that both stock rows exist.
+  `sourceStock()` and `targetStock()` are plain queries for those rows, and `recordMovement(int
+  $type)` adds to the stock history. `OutOfStock` renders as a 409, and products are never deleted.
 verdictSummary: >-
   Truck transfers report success but are never saved, and two clerks can move the same units at
   once. The list also runs a query per row, and the movement types are unexplained numbers.

@@ -3,38 +3,15 @@ frameworkArea: FormRequest
 topic: authorization
 title: Let project owners edit milestones
 description: >-
-  Owners can now change the name and due date of their milestones, and watchers get a queued email
-  after each edit. The project policy grants `edit` to the owner only. The database already keeps
-  names unique within a project, and the form now reports a clash as a field error. The model is
-  untouched: its fillable fields are `name`, `due_on` and `approved_at`, which only finance staff
-  set, from their own screen.
+  Owners could only move a milestone's due date. Now they can rename or delete one too; finance
+  still approves milestones on its own screen. Each save of the form sends watchers a queued email,
+  and deleting sends none. Names are already unique per project in the database, and a clash is now
+  a field error. The project policy grants `edit` to the owner. `PUT milestones/{milestone}` and
+  `DELETE projects/{project}/milestones/{milestone}` are plain routes in the `auth` group.
 verdictSummary: >-
-  Any project owner could edit other people's milestones and approve their own, while an edit that
+  Any project owner could delete other people's milestones and approve their own, while an edit that
   keeps the name would be refused. The emails would be sent from a validation class.
 files:
-  - path: routes/web.php
-    contextLineCount: 1
-    diff: |
-      @@
-       <?php
-
-       use App\Http\Controllers\MilestoneController;
-       use App\Http\Controllers\ProjectController;
-       use Illuminate\Support\Facades\Route;
-
-       Route::middleware('auth')->group(function () {
-      +    Route::put(
-      +        'projects/{project}/milestones/{milestone}',
-      +        [MilestoneController::class, 'update'],
-      +    );
-
-           Route::post(
-               'projects/{project}/milestones',
-               [MilestoneController::class, 'store'],
-           );
-
-           Route::resource('projects', ProjectController::class);
-       });
   - path: app/Http/Requests/MilestoneRequest.php
     contextLineCount: 1
     diff: |
@@ -54,23 +31,25 @@ files:
        {
       =    public function authorize(): bool
       =    {
-      =        return Gate::allows('edit', $this->project);
+      =        $project = $this->route('milestone')->project;
+      =
+      =        return Gate::allows('edit', $project);
       =    }
       =
       =    public function rules(): array
            {
-      +        $projectId = $this->project->id;
+      +        $milestone = $this->route('milestone');
       +
                return [
-      =            'due_on' => ['required', 'date'],
-      =            'name' => [
-      =                'required',
-      =                'string',
-                       'max:80',
-      +                Rule::unique('milestones')
-      +                    ->where('project_id', $projectId),
-                   ],
-      =        ];
+                   'due_on' => ['required', 'date'],
+      +            'name' => [
+      +                'required', 'string', 'max:80',
+      +                Rule::unique('milestones')->where(
+      +                    'project_id',
+      +                    $milestone->project_id,
+      +                ),
+      +            ],
+               ];
            }
       +
       +    public function notifyWatchers(Milestone $milestone): void
@@ -107,25 +86,62 @@ files:
 
                return view('milestones.create', ['project' => $project]);
            }
+
+      =    public function update(
+      =        MilestoneRequest $request,
+      =        Milestone $milestone,
+           ) {
+      -        $fields = $request->only('due_on');
+      +        $fields = $request->except('_token');
+               $milestone->update($fields);
+      +        $request->notifyWatchers($milestone);
+
+      =        return back();
+           }
       +
-      +    public function update(
-      +        MilestoneRequest $request,
+      +    public function destroy(
       +        Project $project,
       +        Milestone $milestone,
       +    ) {
-      +        $fields = $request->except('_token');
-      +        $milestone->update($fields);
+      +        Gate::authorize('edit', $project);
       +
-      +        $request->notifyWatchers($milestone);
+      +        $milestone->delete();
       +
       +        return to_route('projects.show', $project);
       +    }
 
-           public function store(MilestoneRequest $request, Project $project)
+           public function edit(Milestone $milestone)
            {
-               $project->milestones()->create($request->validated());
+               Gate::authorize('edit', $milestone->project);
 
-               return to_route('projects.show', $project);
+               return view('milestones.edit', ['milestone' => $milestone]);
+           }
+       }
+  - path: app/Models/Milestone.php
+    diff: |
+      @@
+       <?php
+
+       namespace App\Models;
+
+       use Illuminate\Database\Eloquent\Model;
+       use Illuminate\Database\Eloquent\Relations\BelongsTo;
+       use Illuminate\Database\Eloquent\Relations\BelongsToMany;
+
+       class Milestone extends Model
+       {
+      =    protected $fillable = [
+      =        'name', 'due_on', 'approved_at',
+      =    ];
+
+           public function project(): BelongsTo
+           {
+               return $this->belongsTo(Project::class);
+           }
+
+           public function watchers(): BelongsToMany
+           {
+               return $this->belongsToMany(User::class);
            }
        }
 issues:
@@ -133,38 +149,39 @@ issues:
     category: security
     tag: Authorization
     lineSelectors:
-      - 'milestones/{milestone}'
-      - 'Route::put('
-      - "Gate::allows('edit'"
+      - "Gate::authorize('edit', $project)"
+      - 'function destroy'
       - 'Project $project,'
-      - 'Milestone $milestone,'
-    title: An owner can edit any project's milestones
+      - { text: 'Milestone $milestone,', occurrence: 2 }
+      - '$milestone->delete()'
+    title: An owner can delete any project's milestones
     explanation: >-
-      Laravel loads `{project}` and `{milestone}` separately, each by its own id, and `authorize()`
-      checks only the project. The owner of project 7 can send a request to
-      `projects/7/milestones/912`, where milestone 912 is in someone else's project. The check passes
-      and that milestone is changed.
+      Laravel loads `{project}` and `{milestone}` separately, each by its own id, and `destroy()`
+      checks only the project. The owner of project 7 can send a DELETE request to
+      `projects/7/milestones/912`, where milestone 912 is in someone else's project. The check
+      passes and that milestone is deleted.
     detectionHint: A URL with two ids, where the check covers one record and the write changes the other.
     reviewComment: >-
-      Nothing checks that the milestone belongs to the authorized project, so an owner can edit any
-      milestone by changing its id in the URL. With `scopeBindings()` on the route, that request
-      gets a 404.
+      Nothing checks that the milestone belongs to the authorized project, so an owner can delete
+      any milestone by changing its id in the URL. Let's authorize `$milestone->project` instead, or
+      add `scopeBindings()` to the route.
     glossaryIds: [route-model-binding, authorization]
     fix:
-      - path: routes/web.php
+      - path: app/Http/Controllers/MilestoneController.php
         diff: |
           @@
-                   [MilestoneController::class, 'update'],
-          -    );
-          +    )->scopeBindings();
+               ) {
+          -        Gate::authorize('edit', $project);
+          +        Gate::authorize('edit', $milestone->project);
   - id: unique-rule-without-ignore
     category: bug
     tag: Validation rule
     lineSelectors:
       - "Rule::unique('milestones')"
-      - "where('project_id'"
+      - "'project_id',"
+      - '$milestone->project_id'
+      - '  ),'
       - "'name' => ["
-      - 'MilestoneRequest $request,'
     title: A milestone's name clashes with itself
     explanation: >-
       The `unique` rule searches all of the project's milestones, including the one being edited.
@@ -172,20 +189,25 @@ issues:
       reports the name as taken. An owner cannot save an edit without also renaming the milestone.
     detectionHint: A `unique` rule that runs on an update and has no `ignore()`.
     reviewComment: >-
-      On an update this rule matches the milestone's own row, so changing only the date fails
-      validation. Could you pass the route's milestone to `ignore()`? It is null when creating, so
-      that form works as before.
+      This rule also matches the milestone's own row, so changing only the date fails validation.
+      Could you chain `ignore($milestone)` onto it?
     glossaryIds: [validation-rule]
     fix:
       - path: app/Http/Requests/MilestoneRequest.php
         diff: |
           @@
-                           Rule::unique('milestones')
-          +                    ->ignore($this->route('milestone'))
+                               $milestone->project_id,
+          -                ),
+          +                )->ignore($milestone),
   - id: unvalidated-fields-in-update
     category: security
     tag: Mass assignment
-    lineSelectors: ["except('_token')", '$milestone->update($fields)']
+    lineSelectors:
+      - "except('_token')"
+      - "only('due_on')"
+      - '$milestone->update($fields)'
+      - '$fillable'
+      - "'approved_at'"
     title: An owner can approve their own milestone
     explanation: >-
       `except('_token')` returns every other field in the request, whether or not it has a rule.
@@ -253,5 +275,7 @@ issues:
           +            new MilestoneEdited($milestone),
           +        );
 safeLines:
-  - lineSelector: '$projectId = '
-    reason: This needs no null check, because Laravel answers 404 before `rules()` runs when the URL's project does not exist.
+  - lineSelector: '$milestone = $this->route'
+    reason: This needs no null check, because Laravel answers 404 before `rules()` runs when the URL's milestone does not exist.
+  - lineSelector: 'Gate::allows'
+    reason: This project comes from the milestone itself, so an owner cannot edit another project's milestone.

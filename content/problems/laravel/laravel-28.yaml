@@ -3,13 +3,14 @@ frameworkArea: Eloquent
 topic: sql-injection
 title: Run saved sales reports
 description: >-
-  Sales reps can already save a report with a name, a free-text keyword, and the first and last day
-  to include. This endpoint runs one: it totals the sales of matching products (we have 400) and
-  returns the fiscal quarter in which the report starts. `starts_on` and `ends_on` are required and
-  cast to immutable dates. `sold_at` is an indexed DATETIME column, and everything is in UTC. The
-  resource route already exists.
+  Sales reps can already save a report with a name, a product keyword (`%` and `_` work as
+  wildcards) and a period, such as March 1 through March 31. The existing `reports/{report}` route
+  now runs one: it totals the sales of matching products (we have 400) and returns the fiscal
+  quarter in which the report starts. `starts_on` and `ends_on` are required and cast to immutable
+  dates. MySQL keeps the time of each sale in the indexed `sold_at` column, and everything is in
+  UTC.
 verdictSummary: >-
-  A saved keyword runs as SQL, and every total misses nearly all of the report's last day. The
+  A crafted keyword runs as SQL, and every total misses nearly all of the report's last day. The
   fiscal quarter rule also has two copies to keep in step.
 files:
   - path: app/Models/SalesReport.php
@@ -23,7 +24,6 @@ files:
        use App\Support\Fiscal;
        use Illuminate\Database\Eloquent\Model;
        use Illuminate\Database\Eloquent\Relations\BelongsTo;
-       use Illuminate\Support\Facades\DB;
 
        class SalesReport extends Model
        {
@@ -35,7 +35,7 @@ files:
       +    public function buildTitle(): string
       +    {
       +        $quarter = $this->starts_on->startOfMonth()
-      +            ->subMonths(Fiscal::MONTH_OFFSET)->quarter;
+      +            ->subMonths(Fiscal::OFFSET)->quarter;
       +
       +        return "$this->name (Q$quarter)";
       +    }
@@ -55,12 +55,13 @@ files:
       +
       +    private function findProductIds(): array
       +    {
-      +        $rows = DB::select(
-      +            'select id from products where name'
-      +            ." like '%".$this->keyword."%'",
-      +        );
+      +        $keyword = str($this->keyword)
+      +            ->replace("'", "''");
       +
-      +        return array_column($rows, 'id');
+      +        return Product::query()
+      +            ->whereRaw("name like '%$keyword%'")
+      +            ->pluck('id')
+      +            ->all();
       +    }
 
            protected function casts(): array
@@ -97,7 +98,7 @@ files:
       +
       +        $totalCents = $report->calculateTotalCents();
       +        $quarter = $report->starts_on->startOfMonth()
-      +            ->subMonths(Fiscal::MONTH_OFFSET)->quarter;
+      +            ->subMonths(Fiscal::OFFSET)->quarter;
       +
       +        return response()->json([
       +            'title' => $report->buildTitle(),
@@ -119,35 +120,43 @@ issues:
   - id: saved-keyword-in-raw-sql
     category: security
     tag: SQL injection
-    lineSelectors: ['$this->keyword', 'select id from', 'DB::select', 'function findProductIds']
+    lineSelectors:
+      - 'whereRaw'
+      - '$this->keyword'
+      - '->replace('
+      - 'Product::query()'
+      - 'function findProductIds'
     title: The saved keyword becomes part of the SQL
     explanation: >-
       The keyword comes from your own database, but a user typed it, and storing it did not make it
-      safe. Concatenated here, a keyword that starts with `' and` ends the SQL string and can attach
-      a subquery on any table. By watching whether the total drops to 0, a rep can read a password
-      hash one character at a time.
-    detectionHint: A model attribute concatenated into SQL. Ask who wrote that value in the first place.
+      safe. Doubling quotes is not enough, because MySQL also lets a backslash escape one: a keyword
+      that starts with `\' or` still ends the SQL string and can attach a subquery on any table. By
+      watching whether the total drops to 0, a rep can read a password hash one character at a time.
+    detectionHint: A model attribute inside raw SQL, even one escaped by hand. Ask who wrote that value in the first place.
     reviewComment: >-
-      `keyword` is user text even though it's read from the model, so a saved report can run its own
-      SQL. Please pass the pattern as a `?` binding.
+      `keyword` is user text, and a backslash gets around the doubled quotes, so a saved report can
+      run its own SQL. Please use `whereLike`, which binds the pattern.
     glossaryIds: [second-order-injection, sql-injection, bound-parameter]
     fix:
       - path: app/Models/SalesReport.php
         diff: |
           @@
-          -            'select id from products where name'
-          -            ." like '%".$this->keyword."%'",
-          +            'select id from products where name like ?',
-          +            ["%$this->keyword%"],
+          -        $keyword = str($this->keyword)
+          -            ->replace("'", "''");
+          -
+                   return Product::query()
+          -            ->whereRaw("name like '%$keyword%'")
+          +            ->whereLike('name', "%$this->keyword%")
   - id: last-day-excluded
     category: bug
     tag: Logic error
     lineSelectors: ['ends_on->toDateString', 'whereBetween', 'starts_on->toDateString']
     title: Sales on the last day are left out
     explanation: >-
-      `toDateString()` gives a date with no time, and MySQL compares that with a DATETIME as midnight
-      at the start of the day. For a report that ends on March 31, the range stops at 00:00:00 on
-      March 31. A sale at 9:15 that morning is missing from the total, and no error reveals it.
+      `toDateString()` gives a date with no time, and when MySQL compares it with the time of a
+      sale, it means midnight at the start of that day. For a report that ends on March 31, the
+      range stops at 00:00:00 on March 31. A sale at 9:15 that morning is missing from the total,
+      and no error reveals it.
     detectionHint: A date with no time as the upper limit for a column that stores times.
     reviewComment: >-
       The range ends as the last day begins, so the total drops that day's sales. Could the upper
@@ -187,11 +196,11 @@ issues:
           -    public function buildTitle(): string
           -    {
           -        $quarter = $this->starts_on->startOfMonth()
-          -            ->subMonths(Fiscal::MONTH_OFFSET)->quarter;
+          -            ->subMonths(Fiscal::OFFSET)->quarter;
           +    public function getFiscalQuarter(): int
           +    {
           +        return $this->starts_on->startOfMonth()
-          +            ->subMonths(Fiscal::MONTH_OFFSET)->quarter;
+          +            ->subMonths(Fiscal::OFFSET)->quarter;
           +    }
           +
           +    public function buildTitle(): string
@@ -201,7 +210,7 @@ issues:
         diff: |
           @@
           -        $quarter = $report->starts_on->startOfMonth()
-          -            ->subMonths(Fiscal::MONTH_OFFSET)->quarter;
+          -            ->subMonths(Fiscal::OFFSET)->quarter;
           +        $quarter = $report->getFiscalQuarter();
 safeLines:
   - lineSelector: 'whereIn'

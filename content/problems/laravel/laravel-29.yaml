@@ -3,10 +3,10 @@ frameworkArea: Migration
 topic: large-tables
 title: Move invoices under billing accounts
 description: >-
-  Every customer now has a billing account, and the account page will page through its invoices.
-  Each of our 6 million invoices in PostgreSQL keeps its customer and gains that customer's account.
-  In Sunday's maintenance window we will migrate and then run `invoices:link` once; it writes in
-  batches so that the replica keeps up. A separate PR in the same deploy sets the account on new
+  Every customer now has a billing account, whose screen will page through its invoices. This gives
+  each of our 6 million invoices its customer's account. In Sunday's maintenance window we will
+  migrate and then run `invoices:link` once; it leaves `updated_at` alone and writes in batches so
+  that the PostgreSQL replica keeps up. A separate PR in the same deploy sets the account on new
   invoices, and the column becomes required a week later.
 verdictSummary: >-
   About half of the invoices would be left without an account, and each account page would scan 6
@@ -18,26 +18,33 @@ files:
       +<?php
       +
       +use Illuminate\Database\Migrations\Migration;
+      +use Illuminate\Database\Schema\Blueprint;
       +use Illuminate\Support\Facades\Schema;
       +
       +return new class extends Migration
       +{
       +    public function up(): void
       +    {
-      +        Schema::table('invoices', function ($table) {
-      +            $table->foreignId('account_id')
-      +                ->nullable()
-      +                ->constrained();
-      +        });
+      +        Schema::table(
+      +            'invoices',
+      +            function (Blueprint $table) {
+      +                $table->foreignId('account_id')
+      +                    ->nullable()
+      +                    ->constrained();
+      +            },
+      +        );
       +    }
       +
       +    public function down(): void
       +    {
-      +        Schema::table('invoices', function ($table) {
-      +            $table->dropConstrainedForeignId(
-      +                'customer_id',
-      +            );
-      +        });
+      +        Schema::table(
+      +            'invoices',
+      +            function (Blueprint $table) {
+      +                $table->dropConstrainedForeignId(
+      +                    'customer_id',
+      +                );
+      +            },
+      +        );
       +    }
       +};
   - path: routes/console.php
@@ -62,12 +69,13 @@ files:
       +            'customers.id',
       +            'invoices.customer_id',
       +        );
+      +    $values = ['account_id' => $accountQuery];
       +
       +    Invoice::select('id')
       +        ->whereNull('account_id')
       +        ->chunk(2000, fn ($batch) => $batch
-      +            ->toQuery()
-      +            ->update(['account_id' => $accountQuery]));
+      +            ->toQuery()->toBase()
+      +            ->update($values));
       +})->purpose('Link invoices to accounts');
   - path: app/Models/Account.php
     contextLineCount: 1
@@ -121,8 +129,8 @@ issues:
       - path: database/migrations/2026_06_12_140000_add_account_to_invoices.php
         diff: |
           @@
-                           ->nullable()
-          +                ->index()
+                               ->nullable()
+          +                    ->index()
   - id: chunk-skips-updated-rows
     category: bug
     tag: Logic error
@@ -168,8 +176,8 @@ issues:
       - path: database/migrations/2026_06_12_140000_add_account_to_invoices.php
         diff: |
           @@
-          -                'customer_id',
-          +                'account_id',
+          -                    'customer_id',
+          +                    'account_id',
 safeLines:
   - lineSelector: "DB::table('customers')"
     reason: This builder is never run by itself; it becomes a subquery of each batch's `UPDATE`, so no query is sent per invoice.

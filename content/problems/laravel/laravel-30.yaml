@@ -5,9 +5,10 @@ title: Add an order feed for accounting
 description: >-
   Our outside accountants can now download a closed period's orders as JSON, next to the existing
   refund feed. A period has about 20,000 orders, so the response is streamed instead of paginated.
-  Their tools expect different date styles, so the caller sends a MySQL format such as `%d.%m.%Y`,
-  which `FeedRequest` requires as a string. Every order in a period has a customer and a `paid_at`.
-  The `export` policy checks the role and that the period is closed.
+  Their tools expect different date styles, so `FeedRequest` takes the MySQL format of their choice,
+  such as `%d.%m.%Y`, as required text. Every order in a period has a customer and a `paid_at`, and
+  the models use Laravel's defaults. The `export` policy checks the role and that the period is
+  closed.
 verdictSummary: >-
   Each download runs about 20,000 customer queries, and the date format lets a caller read any
   table. The method that formats an order also has a name that explains nothing.

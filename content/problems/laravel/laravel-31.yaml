@@ -3,11 +3,11 @@ frameworkArea: FormRequest
 topic: authorization
 title: Add coupon editing for shops
 description: >-
-  Shop owners can now change a coupon's discount (1 to 90 percent) and end date through the existing
-  resource route. The form sends both fields; a past date ends the coupon and a blank one means no
-  end. The list also names each coupon's creator, who always exists. The policies are unchanged: a
-  shop's staff have `view` on it and its coupons, and its owner also has `update` and `delete`. We
-  use Laravel's default middleware and Eloquent settings.
+  Shop owners can now edit a coupon through the existing shallow resource route. The form posts the
+  discount (1 to 90 percent) and the end date, which they can move, backdate or clear. The list also
+  names each coupon's creator, who always exists. `Coupon` is a plain model with both fields
+  fillable and cast, and the app runs on Laravel's defaults. The policies are unchanged: a shop's
+  staff have `view` on it and its coupons, and its owner has every ability.
 verdictSummary: >-
   Any staff member could raise a discount to 90 percent, and no coupon could be saved without an end
   date. Each page of the list would send up to 50 extra queries.
@@ -65,11 +65,12 @@ files:
 
        namespace App\Http\Resources;
 
+       use Illuminate\Http\Request;
        use Illuminate\Http\Resources\Json\JsonResource;
 
        class CouponResource extends JsonResource
        {
-      =    public function toArray($request): array
+      =    public function toArray(Request $request): array
       =    {
       =        return [
       =            'id' => $this->id,
@@ -123,7 +124,7 @@ issues:
     explanation: >-
       The only check on the edit asks the policy for `view`, which all of the shop's staff have. A
       cashier can send the request by hand with `percent_off` set to 90 and then use the coupon.
-      Editing is meant for owners, and the ability that only they have is `update`.
+      Editing is meant for owners, so the check needs `update`, which only they have.
     detectionHint: An action that writes, guarded by an ability for reading.
     reviewComment: >-
       This authorizes an edit with `view`, so every staff member can change discounts. Please check

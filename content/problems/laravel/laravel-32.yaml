@@ -4,13 +4,14 @@ topic: large-tables
 title: Close the financial year
 description: >-
   Finance can now close a year, which saves its statement and closing record together, then send the
-  statement to our auditor and wait for the result. The routes are finance only. `YearRequest`
-  accepts only an unclosed year whose entries are frozen. Entries, statements and closings use the
-  `ledger` connection; the default is `mysql`. `year` is indexed, and unique in both new tables. A
-  trial on last year's 90,000 entries gave the right total. Support can trace deliveries in the log.
+  statement to our auditor and wait for the result. The routes are finance only; support answers
+  questions from the log. `YearRequest` accepts only an unclosed year whose entries are frozen.
+  Unlike our other models, `Entry`, `Statement` and `Closing` extend `LedgerModel`. Their fields are
+  fillable, and `year` is indexed (unique in the last two). A trial on last year's 40,000 entries
+  gave the right total.
 verdictSummary: >-
   A failed write leaves a year half closed, a rejected statement is marked as delivered, and the
-  auditor's token is readable in the log. Closing also loads 90,000 models to get one number.
+  auditor's token is readable in the log. Closing also loads 40,000 models to get one number.
 files:
   - path: app/Clients/AuditorClient.php
     contextLineCount: 1
@@ -38,10 +39,7 @@ files:
       +            'Authorization' => "Bearer $this->token",
       +            'Idempotency-Key' => "year-$year",
       +        ];
-      +        $payload = [
-      +            'year' => $year,
-      +            'net_cents' => $statement->net_cents,
-      +        ];
+      +        $payload = $statement->only('year', 'net_cents');
       +
       +        Log::info('Sending statement', $headers);
       +
@@ -95,6 +93,19 @@ files:
                return $statement;
            }
        }
+  - path: app/Models/LedgerModel.php
+    diff: |
+      @@
+       <?php
+
+       namespace App\Models;
+
+       use Illuminate\Database\Eloquent\Model;
+
+      =abstract class LedgerModel extends Model
+      ={
+      =    protected $connection = 'ledger';
+      =}
   - path: app/Services/LedgerService.php
     contextLineCount: 1
     diff: |
@@ -103,7 +114,9 @@ files:
 
        namespace App\Services;
 
+       use App\Models\Closing;
        use App\Models\Entry;
+       use App\Models\Statement;
        use App\Models\User;
        use Illuminate\Support\Facades\DB;
 
@@ -127,13 +140,11 @@ files:
       +        $closing = [
       +            'year' => $year,
       +            'closed_by' => $user->id,
-      +            'closed_at' => now(),
       +        ];
       +
       +        DB::transaction(function () use ($statement, $closing) {
-      +            $db = DB::connection('ledger');
-      +            $db->table('statements')->insert($statement);
-      +            $db->table('closings')->insert($closing);
+      +            Statement::create($statement);
+      +            Closing::create($closing);
       +        });
       +    }
 
@@ -149,12 +160,12 @@ issues:
     lineSelectors: ['->get()', "->sum('amount_cents')", 'Entry::where']
     title: Every entry is loaded to add up one column
     explanation: >-
-      `get()` fetches all 90,000 rows and builds a model for each, and only then does PHP add them up.
+      `get()` fetches all 40,000 rows and builds a model for each, and only then does PHP add them up.
       The total is right, but the time and memory grow with every entry. Calling `sum()` on the query
       makes the database do the addition and return one number.
     detectionHint: '`sum()`, `count()` or `max()` called after `get()` instead of on the query.'
     reviewComment: >-
-      This builds 90,000 models to produce one total. Dropping `get()` lets the database sum the
+      This builds 40,000 models to produce one total. Dropping `get()` lets the database sum the
       column without sending us the rows.
     glossaryIds: [over-fetching, hydration, aggregate-query]
     fix:
@@ -167,35 +178,32 @@ issues:
     tag: Transactions
     lineSelectors:
       - 'DB::transaction'
-      - "DB::connection('ledger')"
-      - "table('statements')"
-      - "table('closings')"
+      - 'Statement::create'
+      - 'Closing::create'
+      - "$connection = 'ledger'"
     title: The transaction does not cover the ledger writes
     explanation: >-
-      A transaction belongs to one connection, and `DB::transaction` opens it on the default, `mysql`.
-      Both inserts go through `ledger`, where each is committed as soon as it runs. If the second one
-      fails, the year has a statement but no closing record, and a retry fails on the statement's
-      unique `year`.
+      A transaction belongs to one connection, and `DB::transaction` opens it on the app's default
+      one. Both models write through `ledger`, where each insert is committed as soon as it runs. If
+      the second one fails, the year has a statement but no closing record, and a retry fails on the
+      statement's unique `year`.
     detectionHint: Writes inside a transaction that use a different connection from the one that opened it.
     reviewComment: >-
-      The transaction is on `mysql` while the inserts are on `ledger`, so a failure rolls neither of
-      them back. Could you open it on the `ledger` connection?
+      The transaction is on the default connection while the inserts are on `ledger`, so a failure
+      rolls neither of them back. Could you open it on the `ledger` connection?
     glossaryIds: [transaction, rollback]
     fix:
       - path: app/Services/LedgerService.php
         diff: |
           @@
           -        DB::transaction(function () use ($statement, $closing) {
-          -            $db = DB::connection('ledger');
-          -            $db->table('statements')->insert($statement);
-          -            $db->table('closings')->insert($closing);
+          -            Statement::create($statement);
+          -            Closing::create($closing);
           -        });
           +        DB::connection('ledger')->transaction(
-          +            function ($db) use ($statement, $closing) {
-          +                $db->table('statements')
-          +                    ->insert($statement);
-          +                $db->table('closings')
-          +                    ->insert($closing);
+          +            function () use ($statement, $closing) {
+          +                Statement::create($statement);
+          +                Closing::create($closing);
           +            },
           +        );
   - id: auditor-response-unchecked
