@@ -1,4 +1,4 @@
-import arrayShuffle from 'array-shuffle';
+import { arrayShuffle } from 'array-shuffle';
 
 import type { WordingItem } from './content-schema';
 import type { WordingItemHistory } from './progress';

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { scoreAttempt, type AttemptResult } from '@/domain/scoring';
 import { CATEGORIES } from '@/domain/taxonomy';
 
-import { AuthoringError } from './content/authoring-error';
 import { compileProblemFile } from './content/compile-problem';
 import { getProblemPath } from './content/content-directory';
 import { compileYamlFile } from './content/yaml-file';

@@ -6,8 +6,8 @@ import { parser } from 'typescript-eslint';
 import type { DiffLine } from '@/domain/content-schema';
 import { getLineLocation } from '@/domain/diff';
 
-import type { CompiledProblem } from '../content/compile-problem';
 import { formatFinding, listSourceFiles, type SourceFile } from './source-files';
+import type { CompiledProblem } from '../content/compile-problem';
 
 const LINT_CONFIG: Linter.Config = {
   files: ['**/*.ts', '**/*.tsx'],

@@ -1,7 +1,7 @@
 import { Engine } from 'php-parser';
 
-import type { CompiledProblem } from '../content/compile-problem';
 import { formatFinding, listSourceFiles, type SourceFile } from './source-files';
+import type { CompiledProblem } from '../content/compile-problem';
 
 const BLADE_COMMENT = /\{\{--.*?--\}\}/gs;
 const BLADE_ECHO = /(?:\{\{|\{!!)(.+?)(?:\}\}|!!\})/gs;

@@ -1,9 +1,10 @@
 import path from 'node:path';
+
 import ts from 'typescript';
 
+import { formatFinding, listSourceFiles, type SourceFile } from './source-files';
 import type { CompiledProblem } from '../content/compile-problem';
 import { CONTENT_DIRECTORY } from '../content/content-directory';
-import { formatFinding, listSourceFiles, type SourceFile } from './source-files';
 
 const UNRESOLVED_IMPORT_CODE = 2307;
 

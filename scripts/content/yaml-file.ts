@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
 
@@ -16,7 +17,7 @@ function formatSchemaIssue(issue: z.core.$ZodIssue): string {
 function parseYaml<Definition>(bytes: Buffer, schema: z.ZodType<Definition>): Definition {
   if (!isUtf8(bytes)) throw new AuthoringError('the encoding is not UTF-8');
 
-  const document = parseDocument(new TextDecoder().decode(bytes));
+  const document = parseDocument(bytes.toString('utf8'));
   const [syntaxError] = document.errors;
   if (syntaxError) throw new AuthoringError(syntaxError.message);
 
