@@ -1,0 +1,7 @@
+import type { Problem } from '@/domain/content-schema';
+import type { AttemptResult } from '@/domain/scoring';
+
+export interface ResultSectionProps {
+  problem: Problem;
+  result: AttemptResult;
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Prose } from '@/components/ui/prose';
+import { Section } from '@/components/ui/section';
+
+import type { ResultSectionProps } from './result-section-props';
+
+/** Shown for a clean problem, and for a flawed one that the learner approved. */
+export function VerdictSection({ problem, result }: ResultSectionProps): ReactNode {
+  const isClean = problem.issues.length === 0;
+  if (!isClean && !result.approved) return null;
+  return (
+    <Section title={isClean ? 'Why it’s safe to approve' : 'What would have shipped'}>
+      <Card borderTint={isClean ? undefined : 'danger'}>
+        <Prose>{problem.verdictSummary}</Prose>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { selectionAsync } from 'expo-haptics';
+import { useCallback, useState } from 'react';
+
+import type { LinePressHandler } from '@/components/code/diff-cell-props';
+import type { Indicator } from '@/constants/indicators';
+import { MAX_FLAG_COUNT, removeFlag, upsertFlag, type Flag } from '@/domain/flags';
+import { CATEGORIES } from '@/domain/taxonomy';
+import { useOpenSheet } from '@/providers/sheet-context';
+import { useShowToast } from '@/providers/toast-provider';
+
+const FLAG_LIMIT_TOAST: Indicator = {
+  label: `${MAX_FLAG_COUNT} flags is the limit. Remove one to add another.`,
+  icon: 'info',
+  tint: 'warning',
+};
+
+interface FlagsState {
+  flags: Flag[];
+  editFlag: LinePressHandler;
+}
+
+export function useFlags(): FlagsState {
+  const [flags, setFlags] = useState<Flag[]>([]);
+  const openSheet = useOpenSheet();
+  const showToast = useShowToast();
+  const isAtLimit = flags.length >= MAX_FLAG_COUNT;
+
+  // Depends on isAtLimit and not on flags, so that setting a flag re-renders one diff row.
+  const editFlag = useCallback<LinePressHandler>(
+    (line, marker) => {
+      if (isAtLimit && !marker) {
+        showToast(FLAG_LIMIT_TOAST);
+        return;
+      }
+      const { lineId } = line;
+      openSheet({
+        name: 'category',
+        params: {
+          line,
+          selectedCategory: CATEGORIES.find((category) => category === marker),
+          onSelect: (category) => {
+            void selectionAsync();
+            setFlags((currentFlags) => upsertFlag(currentFlags, { lineId, category }));
+          },
+          onRemove: () => setFlags((currentFlags) => removeFlag(currentFlags, lineId)),
+        },
+      });
+    },
+    [isAtLimit, openSheet, showToast],
+  );
+
+  return { flags, editFlag };
+}

@@ -1,0 +1,35 @@
+import type { LinePressHandler } from '@/components/code/diff-cell-props';
+import type { LineMarkers } from '@/components/code/diff-rows';
+import type { ReviewParams } from '@/constants/routes';
+import type { Problem } from '@/domain/content-schema';
+import { useProblem } from '@/providers/content-context';
+
+import { useFlags } from './use-flags';
+import { useLeaveConfirmation, type LeaveConfirmation } from './use-leave-confirmation';
+import { useSubmission } from './use-submission';
+
+interface ReviewScreenState {
+  problem: Problem;
+  markers: LineMarkers;
+  flagCount: number;
+  hasSaveFailed: boolean;
+  leaveConfirmation: LeaveConfirmation | null;
+  editFlag: LinePressHandler;
+  submitReview: () => void;
+}
+
+export function useReviewScreen({ problemId, sequence }: ReviewParams): ReviewScreenState {
+  const problem = useProblem(problemId);
+  const { flags, editFlag } = useFlags();
+  const { hasSaveFailed, submitFlags } = useSubmission(problem, sequence);
+
+  return {
+    problem,
+    markers: Object.fromEntries(flags.map((flag) => [flag.lineId, flag.category])),
+    flagCount: flags.length,
+    hasSaveFailed,
+    leaveConfirmation: useLeaveConfirmation(),
+    editFlag,
+    submitReview: () => void submitFlags(flags),
+  };
+}
