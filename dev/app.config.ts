@@ -1,0 +1,14 @@
+// Lets Expo CLI import the root config, which is TypeScript too.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { createAppConfig } from '../app.config';
+
+const config: ExpoConfig = {
+  ...createAppConfig('../assets'),
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+};
+
+export default config;
