@@ -4,8 +4,8 @@ topic: async-requests
 title: Save the notification setting
 description: >-
   People can now save how often they get the email digest. The endpoint takes the user from the
-  session, blocks cross-site requests and validates `frequency`. Given `onSave`, `SettingsCard` shows
-  a Save button and disables its controls until the call finishes.
+  session, checks the origin instead of a CSRF token and validates `frequency`. Given `onSave`,
+  `SettingsCard` shows a Save button and disables its controls until the call finishes.
 verdictSummary: When the server refuses or fails to store the setting, the page still says "Saved".
 files:
   - path: src/settings/DigestSetting.tsx
@@ -30,6 +30,7 @@ files:
       +    const options = {
       +      method: 'PUT',
       +      headers: {
+      +        Accept: 'application/json',
       +        'Content-Type': 'application/json',
       +      },
       +      body: JSON.stringify({ frequency }),

@@ -4,8 +4,8 @@ topic: maintainability
 title: Add a delivery status badge
 description: >-
   Each parcel on the order page now has a status badge, chosen from the API's four booleans, and a
-  tracking link once it has shipped. Only a parcel that is on its way can show Late. No other screen
-  shows these labels, and the shop is in English only.
+  tracking link once it has shipped. Customers kept asking support about delays, so an overdue
+  parcel shows Late while it is on its way.
 verdictSummary: >-
   Every parcel gets the right badge, but the next person to add a status has to untangle four nested
   conditions first.
@@ -22,9 +22,9 @@ files:
 
        export function ParcelRow({ parcel }: Props) {
       +  const statusLabel = parcel.isShipped
-      +    ? parcel.isDelivered
-      +      ? 'Delivered'
-      +      : parcel.isLate ? 'Late' : 'In transit'
+      +    ? !parcel.isDelivered
+      +      ? parcel.isLate ? 'Late' : 'In transit'
+      +      : 'Delivered'
       +    : parcel.isPacked ? 'Packed' : 'Ordered';
 
       =  return (
@@ -44,14 +44,14 @@ issues:
     lineSelectors:
       - 'parcel.isLate'
       - 'const statusLabel'
-      - '? parcel.isDelivered'
-      - "? 'Delivered'"
+      - '? !parcel.isDelivered'
+      - ": 'Delivered'"
       - 'parcel.isPacked'
     title: Four nested ternaries hide which label wins
     explanation: >-
       The labels are correct, but this one expression holds four ternaries, nested in both branches
       of the first. To learn when a parcel shows "Packed", a reader has to pair every `?` with its
-      `:` and work back to the first line. With one `if` and one `return` per status, the same rules
+      `:` and work back to the first line. With one `return` per status, the same rules
       read from top to bottom.
     detectionHint: A ternary that has another ternary inside one of its branches.
     reviewComment: >-
@@ -74,9 +74,9 @@ issues:
           +
            export function ParcelRow({ parcel }: Props) {
           -  const statusLabel = parcel.isShipped
-          -    ? parcel.isDelivered
-          -      ? 'Delivered'
-          -      : parcel.isLate ? 'Late' : 'In transit'
+          -    ? !parcel.isDelivered
+          -      ? parcel.isLate ? 'Late' : 'In transit'
+          -      : 'Delivered'
           -    : parcel.isPacked ? 'Packed' : 'Ordered';
           +  const statusLabel = getStatusLabel(parcel);
 safeLines:

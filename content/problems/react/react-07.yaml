@@ -4,8 +4,8 @@ topic: rendering
 title: Restore the draft in the note editor
 description: >-
   The editor now reopens with the draft that `NoteForm` autosaves. The existing `loadDraft` parses
-  the local draft store, about 2 MB for regular writers, and returns null if a draft is missing or
-  unreadable. The page keys the editor by note id. We don't use React Compiler.
+  the local draft store, about 2 MB for regular writers, and returns null if a draft is missing,
+  outdated or unreadable. The page keys the editor by note id. We don't use React Compiler.
 verdictSummary: >-
   The draft comes back correctly, but every keystroke parses 2 MB again, so typing can lag for the
   people who write the most.

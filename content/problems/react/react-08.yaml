@@ -3,9 +3,9 @@ frameworkArea: Hooks
 topic: effect-dependencies
 title: Show the forecast for the chosen city
 description: >-
-  The weather card now follows the trip planner's city picker and stays mounted when the city
-  changes. `getForecast` calls our public endpoint and resolves with an error status if anything
-  fails. The card already renders each status.
+  The weather card now follows the trip's city, and stays mounted when the traveler picks another.
+  `getForecast` already accepts a city id, and resolves with an error status if our public endpoint
+  fails. The card renders each status.
 verdictSummary: >-
   The effect runs again for each city, and a late response for the previous city is dropped.
   `cityId` is the only dependency it needs.
@@ -15,13 +15,14 @@ files:
     diff: |
       @@
        import { useEffect, useState } from 'react';
+       import { useTrip } from '../trips/useTrip';
        import { getForecast } from './api';
        import type { Result } from './types';
 
       =const LOADING: Result = { status: 'loading' };
-
-      -export function useForecast() {
-      +export function useForecast(cityId: string) {
+      =
+       export function useForecast() {
+      +  const { cityId } = useTrip();
          const [result, setResult] = useState(LOADING);
       =
          useEffect(() => {

@@ -11,10 +11,10 @@ verdictSummary: >-
   it is shown, and React escapes the name.
 files:
   - path: src/products/ProductDetails.tsx
-    contextLineCount: 2
+    contextLineCount: 1
     diff: |
       @@
-       import DOMPurify from 'dompurify';
+      +import DOMPurify from 'dompurify';
        import { BuyButton } from '../cart/BuyButton';
        import { Price } from '../ui/Price';
 
@@ -42,7 +42,7 @@ files:
       +  );
       +
          return (
-           <section className="product">
+      =    <section className="product">
              <h1>{title}</h1>
       +      <p>Sold by {product.sellerName}</p>
              <Price cents={priceCents} />

@@ -3,9 +3,9 @@ frameworkArea: API calls
 topic: async-requests
 title: Load the dashboard summary
 description: >-
-  The shop dashboard now opens with this month's figures. Sales, visits and reviews are separate
-  services; each checks the session and returns its totals in about a second. The API helpers throw
-  on failure, and the layout shows a spinner while a route's loader runs.
+  The shop dashboard now opens with one summary card of this month's figures. The reporting API
+  checks the session and usually answers in about a second. Its helpers throw on failure, and the
+  layout shows a spinner while a route's loader runs.
 verdictSummary: The figures are right, but the dashboard takes about three seconds to open when one would do.
 files:
   - path: src/routes.ts
@@ -75,7 +75,7 @@ issues:
     reviewComment: >-
       These three calls run one after another, which adds about two seconds to each dashboard load.
       Since they are independent, can we start them together with `Promise.all`?
-    glossaryIds: [request-waterfall, promise, error-boundary]
+    glossaryIds: [request-waterfall, promise]
     fix:
       - path: src/loaders.ts
         diff: |
@@ -92,3 +92,4 @@ issues:
 safeLines:
   - lineSelector: 'loader: loaders.loadSummary'
     reason: The loader needs no `try` and `catch`, because the router shows this route's `ErrorBoundary` when it throws.
+glossaryIds: [error-boundary]

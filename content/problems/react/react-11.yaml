@@ -3,8 +3,9 @@ frameworkArea: Components
 topic: maintainability
 title: Start checkout from the cart page
 description: >-
-  The cart page gets a Check out button, built on the `Button` that all our screens share. The
-  existing `startCheckout` opens the checkout page, which loads the cart and handles its own errors.
+  Shoppers can now check out from the cart page once it has an item. It uses our shared `Button` and
+  the existing `startCheckout`, which opens the checkout page. That page loads the cart and handles
+  its own errors.
 verdictSummary: >-
   Checkout starts as intended, but every screen that shows a button now depends on the cart feature.
 files:

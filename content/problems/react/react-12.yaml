@@ -4,8 +4,8 @@ topic: rendering
 title: Allow removing guests from a booking
 description: >-
   Each guest on a booking now has a name field and a Remove button, and one guest must remain.
-  `removeGuest` filters the list in state by the guest's unique id. `BookingForm` reads the names
-  from the form data on submit and validates them.
+  `removeGuest` filters the list in state. On submit, `BookingForm` reads the names with
+  `FormData.getAll` and validates them.
 verdictSummary: >-
   Whichever guest is removed, it is the name in the bottom row that disappears, so the booking can
   be sent with the wrong people on it.
@@ -35,7 +35,7 @@ files:
       +            disabled={guests.length === 1}
       +            onClick={() => removeGuest(guest.id)}
       +          >
-      +            Remove
+      +            Remove guest {index + 1}
       +          </button>
       +        </fieldset>
       +      ))}
@@ -60,8 +60,9 @@ issues:
       Ben and Cleo.
     detectionHint: An index used as the `key` of rows that can be removed, inserted or reordered.
     reviewComment: >-
-      With the index as the key, removing any guest drops the last row's input and leaves the removed
-      name in the form. Please key the rows by `guest.id`, so each input stays with its guest.
+      With the index as the key, removing an earlier guest drops the last row's input and leaves the
+      removed name in the form. Please key the rows by `guest.id`, so each input stays with its
+      guest.
     glossaryIds: [list-key, uncontrolled-input]
     fix:
       - path: src/booking/GuestStep.tsx
@@ -71,6 +72,6 @@ issues:
           +        <fieldset key={guest.id}>
 safeLines:
   - lineSelector: 'Guest {index + 1}'
-    reason: The heading only shows the row's position, so it is right for the numbers to close up after a removal.
+    reason: The legend only shows the row's position, so it is right for the numbers to close up after a removal.
   - lineSelector: 'guests.length === 1'
     reason: Guests are removed one at a time, so disabling the button at exactly one keeps the list from emptying.

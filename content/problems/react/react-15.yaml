@@ -3,10 +3,10 @@ frameworkArea: Components
 topic: xss
 title: Add Markdown and an edit count to wiki pages
 description: >-
-  Wiki pages now render as Markdown, with a revision total in the header. Any member can edit a
-  page, and its text is saved as written. A page is about 5 KB, and busy ones have 400 revisions.
-  `useRevisions` is the History tab's hook, which loads each revision with its text. The route
-  handles its loading and error states.
+  Wiki pages now render as Markdown. The header gains a revision total, 400 on busy pages, and the
+  last editor's name, which the API already sends. Any member can edit a page, and the API returns
+  its 5 KB or so of text as sent. `useRevisions` is the hook that gives the History tab its full
+  texts; the route handles its loading and error states.
 verdictSummary: >-
   Any member can plant a script that runs for everyone who reads a page. Opening a busy page also
   downloads about 2 MB of history to show one number.

@@ -3,20 +3,20 @@ frameworkArea: API calls
 topic: async-requests
 title: Add live product search
 description: >-
-  The storefront now searches as shoppers type, leaving the old results up meanwhile. Our hosted
-  search answers in 0.1 to 2 seconds, and the key is the one our import job uses to add and delete
-  products. `search` never rejects: it resolves to the top 20 matches (best sellers for empty text)
-  or an error. `ResultGrid` renders either, and a spinner for null.
+  The storefront now searches as shoppers type, leaving the old results up meanwhile. Our import job
+  already adds and deletes products in a hosted index, so I reused its settings. `search` takes 0.1
+  to 2 seconds and always resolves, to the top 20 matches (best sellers for empty text) or an error.
+  `ResultGrid` renders either, and a spinner for null.
 verdictSummary: >-
   A slow response can replace newer results with matches for text that the shopper has already
   changed. Any visitor can also copy a key that deletes products from the search index.
 files:
-  - path: src/search/productIndex.ts
+  - path: src/search/searchIndex.ts
     diff: |
       @@
       +import { connectIndex } from './client';
       +
-      +export const productIndex = connectIndex({
+      +export const searchIndex = connectIndex({
       +  indexName: 'products',
       +  baseUrl: import.meta.env.VITE_SEARCH_URL,
       +  apiKey: import.meta.env.VITE_SEARCH_KEY,
@@ -30,7 +30,7 @@ files:
       +import { SearchField } from '../ui';
        import { CategoryNav } from './CategoryNav';
       +import type { SearchResult } from './client';
-      +import { productIndex } from './productIndex';
+      +import { searchIndex } from './searchIndex';
       +import { ResultGrid } from './ResultGrid';
 
        export function ProductBrowser() {
@@ -40,11 +40,11 @@ files:
       +  const query = useDebounced(text.trim());
       +
       +  useEffect(() => {
-      +    productIndex.search(query).then(setResult);
+      +    searchIndex.search(query).then(setResult);
       +  }, [query]);
       +
          return (
-           <main>
+      =    <main>
              <CategoryNav />
       +      <SearchField
       +        label="Search products"
@@ -79,9 +79,9 @@ issues:
       - path: src/search/ProductBrowser.tsx
         diff: |
           @@
-          -    productIndex.search(query).then(setResult);
+          -    searchIndex.search(query).then(setResult);
           +    let ignore = false;
-          +    productIndex.search(query).then((response) => {
+          +    searchIndex.search(query).then((response) => {
           +      if (!ignore) setResult(response);
           +    });
           +    return () => {
@@ -90,20 +90,20 @@ issues:
   - id: write-key-in-bundle
     category: security
     tag: Data exposure
-    lineSelectors: ['VITE_SEARCH_KEY', 'export const productIndex']
+    lineSelectors: ['VITE_SEARCH_KEY', 'export const searchIndex']
     title: A key that can delete products ships to visitors
     explanation: >-
       Vite writes the value of each `VITE_` variable that the code reads into the JavaScript that
-      every visitor downloads. This key can add and delete products, so anyone who copies it from the
-      browser's developer tools can empty the search index. The browser may only hold a key that is
-      limited to searching, and a key that has already shipped must be revoked.
+      every visitor downloads. The import job deletes products with this same key, so anyone who
+      copies it from the browser's developer tools can empty the search index. The browser may only
+      hold a key that is limited to searching, and a key that has already shipped must be revoked.
     detectionHint: A `VITE_` variable holding a key that can do more than any visitor should.
     reviewComment: >-
       `VITE_SEARCH_KEY` ends up in the public bundle, and it has write access to the index. Let's
       issue a search-only key for the storefront and keep the import's key on the server.
     glossaryIds: [client-bundle, data-exposure]
     fix:
-      - path: src/search/productIndex.ts
+      - path: src/search/searchIndex.ts
         diff: |
           @@
           -  apiKey: import.meta.env.VITE_SEARCH_KEY,

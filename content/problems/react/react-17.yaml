@@ -4,8 +4,8 @@ topic: state-updates
 title: Add product bundles to the cart
 description: >-
   Cashiers can now add a bundle of two to five products with one tap, and Pay is disabled while the
-  cart is empty. `createItem` gives every row its own id, so the same product can appear twice. The
-  server works out prices and bundle discounts at payment.
+  cart is empty. `createItem` gives every row its own id, so the same product can appear twice. At
+  payment, the server works out prices and discounts from the products alone.
 verdictSummary: >-
   Only the last product of a bundle reaches the cart. Whether the cart is empty is also stored twice,
   so every future handler has to update both copies.

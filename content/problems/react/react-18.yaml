@@ -3,9 +3,9 @@ frameworkArea: Components
 topic: rendering
 title: Add an ingredient list to recipes
 description: >-
-  Recipes now list their ingredients, 20 at most, and cooks can hide the optional ones. `loadUnits`
-  parses the default from local settings or falls back to metric; the picker overrides it for this
-  visit only. `useRecipe` returns an empty recipe while loading and throws to our error boundary.
+  Recipes now list up to 20 ingredients, and cooks can hide optional ones or try other units.
+  `loadUnits` parses the default from local storage, where the settings page saves it. `useRecipe`
+  returns empty lists while loading and throws to our error boundary. We don't use React Compiler.
 verdictSummary: >-
   Real rows are keyed by id, the settings are read only on mount, and the work done on each render is
   too small to be worth caching.
@@ -28,9 +28,11 @@ files:
        export function RecipeBody({ id }: Props) {
          const { recipe, isLoading } = useRecipe(id);
       +  const [units, setUnits] = useState(loadUnits);
-      +  const [showAll, setShowAll] = useState(true);
+      +  const [showOptional, setShowOptional] =
+      +    useState(true);
       +  const ingredients = recipe.ingredients.filter(
-      +    ({ isOptional }) => showAll || !isOptional,
+      +    ({ isOptional }) =>
+      +      showOptional || !isOptional,
       +  );
 
       =  return (
@@ -38,8 +40,8 @@ files:
       +      <UnitPicker value={units} onPick={setUnits} />
       +      <Switch
       +        label="Show optional ingredients"
-      +        checked={showAll}
-      +        onCheckedChange={setShowAll}
+      +        checked={showOptional}
+      +        onCheckedChange={setShowOptional}
       +      />
       +      <ul aria-busy={isLoading}>
       +        {isLoading &&

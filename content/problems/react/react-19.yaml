@@ -3,10 +3,9 @@ frameworkArea: Hooks
 topic: effect-dependencies
 title: Add filters to the order table
 description: >-
-  Box office staff can now filter ticket orders by show and sales channel. Each row says whether it
-  can be refunded, as the order page does. Unless canceled, `loadOrders` calls back with
-  `isLoading: false` and the latest 50 matches, or with no orders and an error for the table to show.
-  The API authorizes every request.
+  Box office staff can now filter ticket orders by show and sales channel, and see which ones can be
+  refunded. Unless canceled, `loadOrders` calls back with `isLoading: false` and the latest 50
+  matches, or with no orders and an error for the table to show. The API authorizes every request.
 verdictSummary: >-
   The table stays in its loading state and never shows an order. The refund rule also gains a second
   copy that can drift from the first.

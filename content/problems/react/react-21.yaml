@@ -16,6 +16,7 @@ files:
     diff: |
       @@
        import { useEffect, useState } from 'react';
+       import { hasModifier } from '../keyboard';
        import { clamp } from '../math';
 
        export { useBuildLog } from './useBuildLog';
@@ -31,7 +32,7 @@ files:
       +  useEffect(() => {
       +    function onKey(event: KeyboardEvent) {
       +      const step = STEP_BY_KEY[event.key];
-      +      if (!step) return;
+      +      if (!step || hasModifier(event)) return;
       +      event.preventDefault();
       +      setIndex((current) =>
       +        clamp(current + step, 0, rowCount - 1),
@@ -135,4 +136,4 @@ safeLines:
   - lineSelector: 'isActive={'
     reason: This prop is a boolean, so it changes only for the row that loses the highlight and the row that gains it.
   - lineSelector: 'event.preventDefault()'
-    reason: Other keys have already returned, so only the up and down arrows lose their default scrolling.
+    reason: Other keys and shortcuts have already returned, so only the plain up and down arrows lose their default scrolling.

@@ -3,11 +3,11 @@ frameworkArea: Hooks
 topic: effect-dependencies
 title: Add room switching to chat
 description: >-
-  Picking a room now changes the chat's props while it stays mounted. Messages arrive by socket and show
-  newest first, with a badge for the host. `subscribe` handles errors, returns its unsubscribe
-  function, and passes a new array of the room's messages, oldest first, at once and on each change.
-  `Feed` renders every item, up to 1,000, so browser search works. `draft` is the text being typed,
-  and `density` comes from a toolbar toggle. We do not use React Compiler.
+  The room picker now switches the open chat by changing its props, as the density toggle does.
+  Messages arrive by socket and show newest first, with a badge for the host, above the reply box
+  that edits `draft`. `subscribe` handles errors, returns its unsubscribe function, and passes a new
+  array of the room's messages, oldest first, at once and on each change. `Feed` renders every item,
+  up to 1,000, so browser search works. We do not use React Compiler.
 verdictSummary: >-
   Every room shows the first room's messages, and their order flips when the density changes. Each
   keystroke renders up to 1,000 rows, and unused polling code is left in a comment.

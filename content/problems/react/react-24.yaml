@@ -3,11 +3,10 @@ frameworkArea: Forms
 topic: form-actions
 title: Add a contact form to the support page
 description: >-
-  Signed-in customers can now write to us about an order without leaving the support page. Their
-  messages often run to several paragraphs. A mistyped order number is caught before sending, by the
-  same rule as on the tracking page, so they can correct it and send again. `queueTicket` takes
-  about two seconds and never throws, because our outbox handles size limits and retries. Agents
-  check whose order it is before they reply.
+  Signed-in customers can now write to us about an order without leaving the support page. A notice
+  under the fields thanks them, or tells them that the order number needs correcting. `queueTicket`
+  takes about two seconds and never throws, because our outbox handles blank messages, size limits
+  and retries. Agents check whose order it is before they reply.
 verdictSummary: >-
   Send stays enabled, so a double click files two tickets, and a typo in the order number erases the
   whole message. The order number format is also defined twice.

@@ -3,11 +3,11 @@ frameworkArea: API calls
 topic: sensitive-data
 title: Handle failed card payments
 description: >-
-  A failed charge used to leave the Pay button locked in its loading state. The gateway is slow at
-  peak times, so a request that times out is now tried once more. The gateway makes one charge per
-  idempotency key, and its errors hold only a code. After a failure, `PaymentHelp` checks the order
-  before offering another try, and `captureError` sends its arguments unchanged to our third-party
-  error tracker. I also tidied the form's repeated error check, with no change in behavior.
+  A failed charge used to leave the Pay button locked in its loading state. Now a timeout, common at
+  peak times, gets one retry, and a failure shows `PaymentHelp`, which checks the order and links to
+  a new checkout. I also tidied the form. Both vendors are already set up: the gateway makes one
+  charge per idempotency key and its errors hold only a code, and the error tracker stores what
+  `captureError` is given.
 verdictSummary: >-
   Each failed payment sends full card details to an outside company, and a slow payment can be charged
   twice. The form also gains a variable whose name means the opposite of its value.

@@ -3,11 +3,11 @@ frameworkArea: Components
 topic: xss
 title: Highlight search terms in help articles
 description: >-
-  Help search results now open in a view that repeats the search term above the article and
-  highlights it. A badge counts the matches, if the body has any. The route passes the URL's `q`
-  parameter as `query` (empty if absent) and keys the view by article. Our existing `markMatches`
-  wraps literal matches in `<mark>` and counts them. Readers can also type a few sentences of
-  feedback, which `Feedback` labels, validates and sends.
+  Help search results now open in a view that repeats the search term above the article, highlights
+  it and counts the matches in a badge. The route keys the view by article and passes the URL's `q`
+  as `query`. Our existing `markMatches` wraps literal matches in the visible text in `<mark>`, and
+  finds none for the default empty query. Readers can also type a few sentences of feedback, which
+  `Feedback` labels, validates and sends.
 verdictSummary: >-
   A crafted help link runs JavaScript for whoever opens it. The feedback field loses focus after each
   character, and an article with no matches shows a stray 0.

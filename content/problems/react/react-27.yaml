@@ -3,11 +3,11 @@ frameworkArea: State management
 topic: effect-dependencies
 title: Add shipping quotes to the cart
 description: >-
-  The cart now shows quotes from our five carriers, priced on the server by total weight. The `items`
-  state has one entry per product, with a quantity that the shopper picks in the cart. Our endpoint for
-  each carrier takes about 400 ms, and answers `isOffered: false` if the carrier is down or declines. If no
-  carrier makes an offer, we tell the shopper and open the cart. `postJson` rejects on an error status
-  or an abort.
+  The cart, where shoppers set quantities before paying, now lists our five carriers, each with a
+  price or as unavailable. The server prices the `items` state, one entry per product, by total
+  weight. A quote takes about 400 ms and has `isOffered: false` if the carrier is down or declines.
+  Shoppers are alerted when there is no offer at all. `postJson` rejects on an error status or an
+  abort.
 verdictSummary: >-
   Changing a quantity leaves the old shipping prices on screen, and quotes take two seconds instead
   of 400 ms. The API module also controls toasts and the cart drawer.

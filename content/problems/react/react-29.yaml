@@ -3,11 +3,11 @@ frameworkArea: Forms
 topic: form-actions
 title: Let customers request a return
 description: >-
-  Customers can now return a marketplace item from its order page. They choose a quantity and a
-  reason, and see an estimated refund under the product name, which is the text that the seller
-  entered. The API checks ownership, requires and validates each field, and works out the real
-  refund. `createReturn` opens the confirmation page on success, and failures go to the route's
-  error boundary. `SubmitButton` is disabled while the form is pending.
+  Customers can now return a marketplace item. They choose a quantity and a reason, and see an
+  estimated refund under the name from the seller's listing. The route opens only for an item with
+  units left to return. The API checks ownership, requires and validates each field, and works out
+  the real refund. `createReturn` opens the confirmation page on success, and failures go to the
+  route's error boundary. `SubmitButton` is disabled while the form is pending.
 verdictSummary: >-
   Every return is rejected because its reason is never sent. A seller can run code in customers'
   browsers, and the refund estimate ignores changes to the quantity.
@@ -43,21 +43,21 @@ files:
     diff: |
       @@
        import { useState } from 'react';
-       import { useOrderItem } from '../orders/useOrderItem';
-       import { Panel, Stepper, SubmitButton } from '../ui';
+       import { useReturnableItem } from '../orders/useReturnableItem';
+       import { NumberInput, Panel, SubmitButton } from '../ui';
        import { submitReturn } from './actions';
        import { ReasonOptions } from './ReasonOptions';
        import { RefundSummary } from './RefundSummary';
 
        export function ReturnForm() {
-         const item = useOrderItem();
+         const item = useReturnableItem();
       +  const [quantity, setQuantity] = useState(1);
       +  const submitForm = (data: FormData) =>
       +    submitReturn(item.id, data);
          return (
            <Panel title="Return this item">
       +      <form action={submitForm}>
-      +        <Stepper
+      +        <NumberInput
       +          label="Quantity"
       +          name="quantity"
       +          range={[1, item.returnableCount]}
@@ -90,7 +90,7 @@ files:
       +  await createReturn({
       +    itemId,
       +    quantity: Number(data.get('quantity')),
-      +    reason: data.get('reason'),
+      +    reason: String(data.get('reason') ?? ''),
       +  });
       +}
 issues:
@@ -102,7 +102,8 @@ issues:
     explanation: >-
       `FormData` collects fields by their `name`, and this `select` has only an `id`, which links it
       to its label. A customer picks "Damaged" and passes the `required` check, but
-      `data.get('reason')` returns `null`. The API requires a reason, so it rejects every return.
+      `data.get('reason')` returns `null`. The API receives an empty reason, so it rejects every
+      return.
     detectionHint: A key read from `FormData` that no field has as its `name`.
     reviewComment: >-
       The `select` has no `name`, so the Action reads `null` for the reason and the request fails.

@@ -3,11 +3,11 @@ frameworkArea: Hooks
 topic: sensitive-data
 title: Embed the billing portal
 description: >-
-  The billing page now embeds our billing team's portal, which runs on its own domain. The portal
-  posts `token-request` to get the user's API access token, and `help-request` when someone asks for
-  support inside it. A portal session lasts 15 minutes, so anyone still on this page by then goes
-  back to the account overview. Navigation is client-side, the route requires sign-in, and our
-  existing `Embed` sets the frame's sandbox and shows load errors.
+  The billing page of our single-page app now embeds the billing team's portal, which runs on its
+  own domain. The portal posts `token-request` to get the user's API access token, and
+  `help-request` when someone asks for support inside it. A portal session lasts 15 minutes, after
+  which the page returns to the account overview. The route requires sign-in, and our existing
+  `Embed` sets the frame's permissions and shows load errors.
 verdictSummary: >-
   Any site that opens the billing page can ask for the user's access token and get it. A leftover timer
   pulls people away from other pages, and the hook depends on the id of a button that it does not own.
@@ -20,7 +20,7 @@ files:
        import { useAccessToken } from '../auth';
        import { HelpDialog } from '../help/HelpDialog';
        import { router } from '../router';
-       import { Button, Embed, Page, useDialog } from '../ui';
+       import { Embed, Page, useDialog } from '../ui';
        import { PORTAL_ORIGIN, PORTAL_SESSION_MS } from './config';
        import { usePortalMessages } from './usePortalMessages';
 
@@ -42,11 +42,13 @@ files:
       +        title="Billing portal"
       +        src={`${PORTAL_ORIGIN}/embed`}
       +      />
-             <Button
+             <button
                id="help"
-      =        label="Get help"
+      =        type="button"
       =        onClick={helpDialog.open}
-      =      />
+      =      >
+      =        Get help
+      =      </button>
       =      <HelpDialog state={helpDialog} />
            </Page>
          );
@@ -188,6 +190,8 @@ issues:
           @@
           -  usePortalMessages(token);
           +  usePortalMessages(token, helpDialog.open);
+          @@
+          -        id="help"
 safeLines:
   - lineSelector: '${PORTAL_ORIGIN}/embed'
     reason: The frame's address is built from a constant, and holds neither user input nor the token.

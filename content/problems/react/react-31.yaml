@@ -4,7 +4,7 @@ topic: state-updates
 title: Add undo to the task board
 description: >-
   A card can now be dragged to the end of another column. The last move can be undone, and its card
-  stays outlined, until the user adds a card or clears the board, the only other actions. The
+  stays outlined, until the user adds a card or clears the board, the only other actions so far. The
   toolbar with Undo and the card total comes next. Boards hold up to 500 cards; we use Zustand,
   without React Compiler. `Lane` reports a valid move or null, and a refused card snaps back. A
   subscriber already saves `columns` and shows errors, and the API checks permissions.
@@ -42,17 +42,17 @@ files:
        type Props = {
          id: string;
          title: string;
-         canEdit: boolean;
+         isEditor: boolean;
          isFull: boolean;
        };
 
        export function Column(props: Props) {
          const columns = useBoard((state) => state.columns);
-      =  const { id, title, canEdit, isFull } = props;
+      =  const { id, title, isEditor, isFull } = props;
 
       +  function handleDrop(move: Move | null) {
       +    if (move) {
-      +      if (canEdit) {
+      +      if (isEditor) {
       +        if (move.from !== move.to) {
       +          if (!isFull) moveCard(move);
       +        }
@@ -75,10 +75,13 @@ files:
     diff: |
       @@
        import { create } from '../lib/zustand';
-       import { appendCard, countCards, createEmptyColumns } from './columns';
+       import { appendCard, createEmptyColumns } from './columns';
        import { savedColumns } from './savedColumns';
-       import type { CardData, Move, MoveRecord } from './types';
+       import type { CardData, Columns, Move, MoveRecord } from './types';
 
+      =const countCards = ({ todo, doing, done }: Columns) =>
+      =  todo.length + doing.length + done.length;
+      =
       =export const useBoard = create(() => ({
          columns: savedColumns,
       +  cardCount: countCards(savedColumns),
@@ -101,16 +104,13 @@ files:
          });
        }
       +
-      +export function moveCard(move: Move) {
-      +  const { from, to, index } = move;
+      +export function moveCard({ from, to, index }: Move) {
       +  const { columns } = useBoard.getState();
       +  const next = { ...columns };
       +  const [card] = next[from].splice(index, 1);
       +  next[to] = [...next[to], card];
-      +  useBoard.setState({
-      +    columns: next,
-      +    lastMove: { card, before: columns },
-      +  });
+      +  const lastMove = { card, before: columns };
+      +  useBoard.setState({ columns: next, lastMove });
       +}
       +
       +export function undoMove() {
@@ -185,11 +185,14 @@ issues:
       - 'cardCount: state.cardCount + 1'
       - 'cardCount: countCards'
       - 'cardCount: 0'
+      - 'const countCards'
+      - 'todo.length'
     title: The card total is a second copy kept by hand
     explanation: >-
       `columns` already determines how many cards there are, yet `cardCount` stores that number again
       and is written in three places. It is correct today, but a future delete action that forgets it
-      would show 12 on a board of 11 cards. Counting from `columns` is cheap and cannot disagree.
+      would show 12 on a board of 11 cards. `countCards` only adds three lengths, so storing its
+      result saves no work.
     detectionHint: A count or total stored beside the collection that it describes.
     reviewComment: >-
       `cardCount` duplicates what `columns` holds, so every action that adds or removes cards has to
@@ -218,7 +221,7 @@ issues:
     lineSelectors:
       - 'if (!isFull)'
       - 'if (move) {'
-      - 'if (canEdit)'
+      - 'if (isEditor)'
       - 'if (move.from !== move.to)'
       - 'function handleDrop'
     title: One call is buried under four nested conditions
@@ -236,13 +239,13 @@ issues:
         diff: |
           @@
           -    if (move) {
-          -      if (canEdit) {
+          -      if (isEditor) {
           -        if (move.from !== move.to) {
           -          if (!isFull) moveCard(move);
           -        }
           -      }
           -    }
-          +    if (!canEdit || isFull) return;
+          +    if (!isEditor || isFull) return;
           +    if (!move || move.from === move.to) return;
           +    moveCard(move);
 safeLines:

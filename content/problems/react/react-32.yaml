@@ -4,8 +4,8 @@ topic: form-actions
 title: Add an email template editor
 description: >-
   Admins can now edit an email template's HTML, toggle a preview and then publish it to customers.
-  Templates come from workspace members and outside agencies, and are stored as written. One is
-  always selected, and picking another is meant to discard unpublished edits. `publishTemplate`
+  The list holds the files that members and our agencies uploaded, unchanged, and one is always
+  selected. We keep no drafts, so leaving a template needs no confirmation. `publishTemplate`
   refreshes the list and reports success or failure in a toast; the API checks the role and rejects
   an empty body. `SubmitButton` is disabled while the form is pending.
 verdictSummary: >-
@@ -68,7 +68,7 @@ files:
       +        onValueChange={setBody}
       +      />
       +      <button onClick={togglePreview}>
-      +        Preview
+      +        {isPreviewOpen ? 'Edit' : 'Preview'}
       +      </button>
       +      <SubmitButton label="Publish" />
       +      {isPreviewOpen && <Preview html={body} />}
@@ -93,7 +93,7 @@ issues:
     tag: Form submission
     lineSelectors:
       - '<button onClick'
-      - '        Preview'
+      - "'Edit' : 'Preview'"
       - '</button>'
       - '<form action'
     title: Pressing Preview also publishes the draft
