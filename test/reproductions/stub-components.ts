@@ -1,0 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
+export const EmptyStub = () => null;
+
+export const WrapperStub = ({ children }: PropsWithChildren) => children;
