@@ -4,12 +4,12 @@ topic: rendering
 title: Add keyboard navigation to the log viewer
 description: >-
   The arrow keys now move a highlight through the build log; nothing else on the page takes keyboard
-  input. A log starts with one line and grows in batches to about 2,000, all kept in the DOM for
+  input. A log is never empty and grows in batches to about 2,000 lines, all kept in the DOM for
   browser search. The UI kit's `ListRow` scrolls into view when it becomes active. We do not use React
   Compiler.
 verdictSummary: >-
   Every move of the highlight renders all 2,000 rows again. Once more lines have arrived, a single
-  key press also jumps several rows.
+  key press can also jump several rows.
 files:
   - path: src/logs/hooks.ts
     contextLineCount: 1
@@ -116,8 +116,9 @@ issues:
     explanation: >-
       `removeEventListener` needs the very function that was added. The second arrow function looks
       the same but is a different one, so nothing is removed, and each change of `rowCount` adds
-      another listener. After four more batches of lines there are five listeners, and one press of
-      the down arrow moves five rows.
+      another listener. After five batches of 100 lines there are five listeners, and the first press of
+      the down arrow moves five rows. The oldest one still clamps to 100 rows, so the highlight never
+      reaches the end of the log.
     detectionHint: A function written inline in a call to `removeEventListener`.
     reviewComment: >-
       The cleanup passes a new arrow function, so listeners accumulate as the log grows and each one
