@@ -37,6 +37,7 @@ export function ScreenList<Item extends { id: string }>({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentStyle}
+      initialNumToRender={12}
       windowSize={5}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"

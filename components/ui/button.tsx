@@ -31,7 +31,7 @@ export function Button({
   ...appearance
 }: ButtonProps): ReactNode {
   const { label, count, disabled, isBusy } = appearance;
-  const Container = pressableComponent ?? Pressable;
+  const Container: PressableComponent = pressableComponent ?? Pressable;
   return (
     <Container
       accessibilityRole="button"

@@ -50,7 +50,7 @@ function summarizeFlaggedIssues(result: AttemptResult): ResultSummary {
   const passingScore = getPassingScore(maxScore);
   return {
     title,
-    message: `You needed ${passingScore} points, and ${formatMistakes(result)} cost you the pass.`,
+    message: `You needed ${passingScore} points, but ${formatMistakes(result)} cost you the pass.`,
   };
 }
 

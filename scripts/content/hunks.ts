@@ -9,6 +9,9 @@ import {
 import { getNewLines, getOldLines, type DiffRow } from './diff-block';
 import type { Language, Tokenizer } from './tokenizer';
 
+/** A shorter gap is shown in full, since its separator would save almost no room. */
+const MIN_GAP_LINE_COUNT = 3;
+
 export interface AnnotatedRow extends DiffRow, Pick<DiffLine, 'oldNo' | 'newNo'> {
   tokens: SyntaxToken[];
 }
@@ -49,10 +52,16 @@ export function selectHunks(
   });
 
   const hunks: AnnotatedRow[][] = [];
+  let previousVisibleIndex = -Infinity;
   for (const [index, row] of rows.entries()) {
     if (!visibilities[index]) continue;
-    if (!visibilities[index - 1]) hunks.push([]);
-    hunks.at(-1)?.push(row);
+    const gapStartIndex = previousVisibleIndex + 1;
+    if (index - gapStartIndex < MIN_GAP_LINE_COUNT) {
+      hunks.at(-1)?.push(...rows.slice(gapStartIndex, index + 1));
+    } else {
+      hunks.push([row]);
+    }
+    previousVisibleIndex = index;
   }
   return hunks;
 }
