@@ -3,9 +3,9 @@ frameworkArea: Controller
 topic: transactions
 title: Create invoices with line items
 description: >-
-  The invoice form now takes 1 to 10 line items instead of one amount, and the nightly run bills
-  each saved invoice for their sum. A migration in this release turns old amounts into items and
-  drops `amount_cents`. `InvoiceRequest` authorizes the user and validates every field and item.
+  Invoices now take 1 to 10 line items, and the nightly run bills each saved invoice for their sum.
+  A migration in this release moves `amount_cents` into items. `InvoiceRequest` authorizes and
+  validates everything. The route calls `store()` directly, and no middleware opens a transaction.
 verdictSummary: >-
   If saving one item fails, the invoice stays behind with only some of its items, and the client is
   billed the wrong amount.
@@ -23,8 +23,8 @@ files:
 
        class InvoiceController extends Controller
        {
-           public function store(InvoiceRequest $request)
-           {
+      =    public function store(InvoiceRequest $request)
+      =    {
       =        $details = $request->safe()->only([
       =            'client_id',
       =            'currency',
@@ -39,6 +39,11 @@ files:
       -        return to_route('invoices.index')
       +        return to_route('invoices.show', $invoice)
                    ->with('status', 'Invoice created.');
+      =    }
+
+           public function create()
+           {
+               return view('invoices.create');
            }
        }
 issues:

@@ -3,9 +3,10 @@ frameworkArea: Controller
 topic: transactions
 title: Confirm workshop bookings by email
 description: >-
-  Our three front desks can now book workshop seats for a visitor, with one booking and one email
-  for each seat. `BookingRequest` authorizes staff and requires a name, an email and an upcoming
-  workshop. `SendConfirmation` is an existing job on our Redis queue, where `after_commit` is off.
+  Our three front desks can now book workshop seats, one per request. A visitor may book several,
+  and each is confirmed. `BookingRequest` authorizes staff and requires a name, an email and an
+  upcoming workshop. `SendConfirmation` is an existing job on our Redis queue, where `after_commit`
+  is off.
 verdictSummary: >-
   The seat is checked and taken under a row lock, both writes share one transaction, and the email
   is queued only after the commit. Two desks cannot both book the last seat.

@@ -4,9 +4,9 @@ topic: validation
 title: Create the shipments table
 description: >-
   This is the first step toward tracking the 4 million parcels that we send a year. Packing a parcel
-  will create its shipment, with a new ULID as the tracking code, and dispatch picks the courier
-  later in the day. Couriers then send that code to our webhook whenever the parcel moves. This PR
-  has only the MySQL table; the model and the webhook come next.
+  will create its shipment, and dispatch picks the courier later. Shipments that travel together
+  share one tracking code, a ULID that couriers send to our webhook at each stop. This PR has only
+  the MySQL table; the model and the webhook come next.
 verdictSummary: >-
   No shipment could be saved before it has a courier, and every webhook call would search millions
   of rows for one tracking code.
@@ -83,13 +83,13 @@ issues:
     title: Every webhook call scans the table
     explanation: >-
       `ulid()` only creates a 26-character column, with no index. To find one tracking code, MySQL
-      has to check row after row, up to 4 million of them after a year. The webhook does that each
-      time a parcel moves, and gets slower as the table grows.
+      has to check row after row, up to 4 million of them after a year. The webhook does that at
+      every stop, and gets slower as the table grows.
     detectionHint: A column that a large table is searched by, with no `index()` or `unique()`.
     reviewComment: >-
       The webhook looks shipments up by `tracking_code`, which has no index, so each call scans
-      millions of rows. Could you add `unique()`? It creates the index, and each code belongs to one
-      shipment.
+      millions of rows. Could you add `index()`? It can't be `unique()`, since several shipments share
+      a code.
     glossaryIds: [database-index, full-table-scan, webhook]
     fix:
       - path: database/migrations/2026_04_14_083000_create_shipments_table.php
@@ -97,7 +97,7 @@ issues:
           @@
           -                $table->ulid('tracking_code');
           +                $table->ulid('tracking_code')
-          +                    ->unique();
+          +                    ->index();
 safeLines:
   - lineSelector: "foreignId('order_id')"
     reason: '`order_id` needs no `index()`, because MySQL creates an index for a foreign key column by itself.'

@@ -3,10 +3,10 @@ frameworkArea: Controller
 topic: transactions
 title: Create a team at sign-up
 description: >-
-  This opens sign-up to the public. Each new user gets a team from the existing `createTeam()`,
-  since the dashboard and every page after it need one. A welcome step after the first sign-in asks
-  for a job title and a time zone. Each form request validates its form's fields. The sign-up route
-  is rate limited, and the welcome step is behind `auth`.
+  This opens sign-up to the public. Each new user gets a team from `createTeam()`, since the
+  dashboard needs one. Our existing `reportFailure()` logs an error and returns a retry page. A
+  later welcome step asks for a job title and a time zone. Each form request validates its form's
+  fields. Sign-up is rate limited, and the welcome step is behind `auth`.
 verdictSummary: >-
   When saving the team fails, the account is created anyway and cannot open the dashboard. Any new
   user can also become an admin by sending one extra field.
@@ -35,17 +35,19 @@ files:
 
       +    public function store(SignUpRequest $request)
       +    {
-      +        $input = $request->validated();
+      +        $input = $request->safe()
+      +            ->only(['name', 'email', 'password']);
       +
-      +        DB::transaction(function () use ($input) {
+      +        return DB::transaction(function () use ($input) {
       +            try {
       +                User::create($input)->createTeam();
       +            } catch (QueryException $exception) {
-      +                Log::error($exception);
+      +                return $this->reportFailure($exception);
       +            }
-      +        });
       +
-      +        return to_route('login');
+      +            return to_route('login')
+      +                ->with('status', 'Account created.');
+      +        });
       +    }
       +
       +    public function saveProfile(WelcomeRequest $request)
@@ -58,6 +60,13 @@ files:
            public function showTerms()
            {
                return view('auth.terms');
+           }
+
+           private function reportFailure(QueryException $exception)
+           {
+               Log::error($exception);
+
+               return response()->view('auth.retry', status: 500);
            }
        }
   - path: app/Models/User.php
@@ -101,35 +110,45 @@ issues:
     tag: Transactions
     lineSelectors:
       - 'catch (QueryException'
-      - 'Log::error'
+      - '$this->reportFailure'
       - 'try {'
       - 'createTeam()'
       - 'DB::transaction'
     title: The user is committed even when the team fails
     explanation: >-
       `DB::transaction` rolls back only when an exception leaves its closure. If the team insert
-      fails, say on a lock timeout, the `catch` logs the error and the closure ends normally, so the
-      user is committed with no team. That person signs in to a broken dashboard, and their email address
-      is now taken.
+      fails, say on a lock timeout, the `catch` returns the retry page and the closure ends
+      normally, so the user is committed with no team. That person is asked to try again, but their
+      email address now belongs to an account that cannot open the dashboard.
     detectionHint: A `catch` inside a transaction closure that does not throw again.
     reviewComment: >-
-      Catching the exception here lets the transaction commit a user without a team. Let's remove the
-      `try` and `catch`, so that both writes roll back and Laravel logs the error itself.
+      Catching the exception here lets the transaction commit a user without a team. Let's move the
+      `try` and `catch` outside `DB::transaction`, so that it rolls back before we show the retry page.
     glossaryIds: [transaction, rollback]
     fix:
       - path: app/Http/Controllers/SignUpController.php
         diff: |
           @@
-          -use Illuminate\Database\QueryException;
-           use Illuminate\Support\Facades\DB;
-          -use Illuminate\Support\Facades\Log;
-          @@
+          -        return DB::transaction(function () use ($input) {
           -            try {
           -                User::create($input)->createTeam();
           -            } catch (QueryException $exception) {
-          -                Log::error($exception);
+          -                return $this->reportFailure($exception);
           -            }
-          +            User::create($input)->createTeam();
+          -
+          -            return to_route('login')
+          -                ->with('status', 'Account created.');
+          -        });
+          +        try {
+          +            DB::transaction(function () use ($input) {
+          +                User::create($input)->createTeam();
+          +            });
+          +        } catch (QueryException $exception) {
+          +            return $this->reportFailure($exception);
+          +        }
+          +
+          +        return to_route('login')
+          +            ->with('status', 'Account created.');
   - id: admin-flag-assignable
     category: security
     tag: Mass assignment
@@ -146,7 +165,7 @@ issues:
     detectionHint: '`$request->all()` passed to a model, even when a form request has validated the input.'
     reviewComment: >-
       `all()` includes fields that were never validated, so posting `is_admin=1` makes the user an
-      admin. Please use `validated()` here, as `store()` does.
+      admin. Please use `validated()` here, which returns only the fields that have rules.
     glossaryIds: [mass-assignment, form-request]
     fix:
       - path: app/Http/Controllers/SignUpController.php
@@ -157,6 +176,6 @@ issues:
           +            ->update($request->validated());
 safeLines:
   - lineSelector: '$input = '
-    reason: '`validated()` returns only the fields that have rules, so an extra field in the sign-up form never reaches the model.'
+    reason: '`safe()->only()` returns just these three validated fields, so an extra field in the sign-up form never reaches the model.'
   - lineSelector: "'password' => 'hashed'"
     reason: The `hashed` cast hashes the password when it is assigned, so the controller needs no `Hash::make`.

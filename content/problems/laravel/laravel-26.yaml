@@ -3,11 +3,12 @@ frameworkArea: Migration
 topic: large-tables
 title: Keep a history of order totals
 description: >-
-  After a dispute over a $12,400 order, support wants to see how totals change. This adds a MySQL
-  log and starts it with the current totals of our 100,000 orders. The log outlives deleted orders,
-  so it has no model or foreign key. We migrate in maintenance mode and restore a snapshot on
-  failure. A rollback drops the table, so the backfill has no `down()`. Recording changes (about
-  3,000 a day) and the order page, which sorts and pages the new query, ship in the same release.
+  After a dispute over a $12,400 order, support wants a history of totals. This adds a MySQL log and
+  backfills our 100,000 orders. A trial on as many $20 test orders finished, using half of
+  production's memory limit. The log outlives deleted orders, so it has no model or foreign key. We
+  migrate in maintenance mode and restore a snapshot on failure. A rollback drops the table, so the
+  backfill has no `down()`. Recording changes (3,000 a day) and the order page, which sorts and
+  pages the new query, ship with this.
 verdictSummary: >-
   No total of $1,000 or more could be stored, and each order's history would take a scan of the
   whole table. The backfill would also hold all 100,000 orders in memory to copy 1,000 at a time.
@@ -159,10 +160,10 @@ issues:
       - '->each('
     title: Every order is loaded before batching starts
     explanation: >-
-      `get()` runs the query and builds all 100,000 rows as PHP objects, which takes about 60 MB.
-      The `chunk()` after it is the collection method, so it only splits what is already in memory.
-      Called on the query instead, `chunkById()` fetches 1,000 rows at a time and needs about 2 MB,
-      however large the table is.
+      `get()` runs the query and builds all 100,000 rows as PHP objects, which fits the memory limit
+      but takes about 60 MB. The `chunk()` after it is the collection method, so it only splits what
+      is already in memory. Called on the query instead, `chunkById()` fetches 1,000 rows at a time
+      and needs about 2 MB, however large the table is.
     detectionHint: A `chunk()` that comes after `get()` or `all()` on a large table.
     reviewComment: >-
       `get()` pulls all 100,000 orders into memory before `chunk()` splits them. Please call

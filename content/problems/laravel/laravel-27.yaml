@@ -7,7 +7,8 @@ description: >-
   still approves milestones on its own screen. Each save of the form sends watchers a queued email,
   and deleting sends none. Names are already unique per project in the database, and a clash is now
   a field error. The project policy grants `edit` to the owner. `PUT milestones/{milestone}` and
-  `DELETE projects/{project}/milestones/{milestone}` are plain routes in the `auth` group.
+  `DELETE projects/{project}/milestones/{milestone}` are in the `auth` group and bind each model by
+  its id alone (no scoped bindings).
 verdictSummary: >-
   Any project owner could delete other people's milestones and approve their own, while an edit that
   keeps the name would be refused. The emails would be sent from a validation class.

@@ -4,10 +4,10 @@ topic: large-tables
 title: Move invoices under billing accounts
 description: >-
   Every customer now has a billing account, whose screen will page through its invoices. This gives
-  each of our 6 million invoices its customer's account. In Sunday's maintenance window we will
-  migrate and then run `invoices:link` once; it leaves `updated_at` alone and writes in batches so
-  that the PostgreSQL replica keeps up. A separate PR in the same deploy sets the account on new
-  invoices, and the column becomes required a week later.
+  each of our 6 million invoices its customer's account. The database is PostgreSQL. In Sunday's
+  maintenance window we will migrate and then run `invoices:link` once; it leaves `updated_at` alone
+  and writes in batches so that the replica keeps up. A separate PR in the same deploy sets the
+  account on new invoices, and the column becomes required a week later.
 verdictSummary: >-
   About half of the invoices would be left without an account, and each account page would scan 6
   million rows. A rollback would erase every invoice's link to its customer.

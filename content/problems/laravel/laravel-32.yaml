@@ -5,10 +5,10 @@ title: Close the financial year
 description: >-
   Finance can now close a year, which saves its statement and closing record together, then send the
   statement to our auditor and wait for the result. The routes are finance only; support answers
-  questions from the log. `YearRequest` accepts only an unclosed year whose entries are frozen.
-  Unlike our other models, `Entry`, `Statement` and `Closing` extend `LedgerModel`. Their fields are
-  fillable, and `year` is indexed (unique in the last two). A trial on last year's 40,000 entries
-  gave the right total.
+  questions from the log. `YearRequest` accepts only an unclosed year whose entries are frozen. The
+  default connection is `mysql`. `Entry`, `Statement` and `Closing` extend `LedgerModel`. Their
+  fields are fillable, and `year` is indexed (unique in the last two). A trial summed last year's
+  40,000 entries correctly.
 verdictSummary: >-
   A failed write leaves a year half closed, a rejected statement is marked as delivered, and the
   auditor's token is readable in the log. Closing also loads 40,000 models to get one number.
@@ -183,8 +183,8 @@ issues:
       - "$connection = 'ledger'"
     title: The transaction does not cover the ledger writes
     explanation: >-
-      A transaction belongs to one connection, and `DB::transaction` opens it on the app's default
-      one. Both models write through `ledger`, where each insert is committed as soon as it runs. If
+      A transaction belongs to one connection, and `DB::transaction` opens it on the default one,
+      `mysql`. Both models write through `ledger`, where each insert is committed as soon as it runs. If
       the second one fails, the year has a statement but no closing record, and a retry fails on the
       statement's unique `year`.
     detectionHint: Writes inside a transaction that use a different connection from the one that opened it.

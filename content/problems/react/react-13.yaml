@@ -3,9 +3,9 @@ frameworkArea: API calls
 topic: async-requests
 title: Show pickup points for a saved address
 description: >-
-  This fills in the `usePickupPoints` stub, which loads the points in an address's zone, ten at
-  most. The panel already renders each `status` and stays mounted when the customer switches
-  address. Its address list has only numeric ids and labels, and the API checks ownership.
+  Customers can now see the pickup points in a saved address's zone, ten at most. The panel that
+  calls `usePickupPoints` has only each address's numeric id and label, stays mounted when they
+  switch address and renders each `status`. The API checks ownership.
 verdictSummary: >-
   Switching address cancels the earlier requests, real failures reach the error view, and the second
   request cannot start any sooner than it does.

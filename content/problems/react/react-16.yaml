@@ -3,10 +3,10 @@ frameworkArea: API calls
 topic: async-requests
 title: Add live product search
 description: >-
-  The storefront now searches as shoppers type, leaving the old results up meanwhile. Our import job
-  already adds and deletes products in a hosted index, so I reused its settings. `search` takes 0.1
-  to 2 seconds and always resolves, to the top 20 matches (best sellers for empty text) or an error.
-  `ResultGrid` renders either, and a spinner for null.
+  The storefront now searches our hosted index as shoppers type, leaving the old results up
+  meanwhile. I reused the import job's URL and key, which can search, write and delete. `search`
+  takes 0.1 to 2 seconds and always resolves, to the top 20 matches (best sellers for empty text) or
+  an error. `ResultGrid` renders either, and a spinner for null.
 verdictSummary: >-
   A slow response can replace newer results with matches for text that the shopper has already
   changed. Any visitor can also copy a key that deletes products from the search index.

@@ -3,9 +3,10 @@ frameworkArea: Components
 topic: rendering
 title: Add an ingredient list to recipes
 description: >-
-  Recipes now list up to 20 ingredients, and cooks can hide optional ones or try other units.
-  `loadUnits` parses the default from local storage, where the settings page saves it. `useRecipe`
-  returns empty lists while loading and throws to our error boundary. We don't use React Compiler.
+  Recipes now list up to 20 ingredients; cooks can hide optional ones or try other units.
+  `loadUnits()` parses the settings page's default from local storage (metric if missing or
+  invalid). `useRecipe` returns empty lists while loading and throws to our error boundary. We don't
+  use React Compiler.
 verdictSummary: >-
   Real rows are keyed by id, the settings are read only on mount, and the work done on each render is
   too small to be worth caching.

@@ -3,9 +3,9 @@ frameworkArea: Components
 topic: maintainability
 title: Confirm before deleting an address
 description: >-
-  Customers were deleting addresses by accident, so the address book now asks first, in our shared
-  `ConfirmDialog` modal, which `isBusy` locks. The deletion itself is unchanged: the API checks
-  ownership, and `deleteAddress` catches errors and shows a toast.
+  Customers were deleting addresses by accident, so the address book now asks first. It uses our
+  shared `ConfirmDialog` modal, which `isBusy` locks. The existing `deleteAddress` calls the
+  signed-in customer's endpoint and shows a toast instead of throwing.
 verdictSummary: >-
   The address book owns the deletion and the shared dialog only reports the click. One state value
   says both whether the dialog is open and which address it is about.

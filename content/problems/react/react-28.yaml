@@ -3,14 +3,15 @@ frameworkArea: API calls
 topic: sensitive-data
 title: Add the staff directory
 description: >-
-  Any signed-in employee can now browse staff by office, 50 to a page, and only managers also get
-  salaries. `fetchStaff` rejects on failure. Its endpoint accepts `office`, `page` and
-  `include=department`, and builds each person with `toStaffJson`. Of our existing helpers,
-  `useViewer` reads the signed-in user from context, `unlessAborted` skips its callback for a
-  canceled request, and `useDepartment` sends a request on mount and shows a toast if it fails.
+  Any signed-in employee can now browse an office's staff, 60 people at most, and only managers also
+  get salaries. `PagedList` shows its array 20 rows at a time. `fetchStaff` rejects on failure. Its
+  endpoint accepts `office` and `include=department`, and builds each person with `toStaffJson`. Of
+  our existing helpers, `useViewer` reads the signed-in user from context, `unlessAborted` skips its
+  callback for a canceled request, and `useDepartment` sends a request on mount and shows a toast if
+  it fails.
 verdictSummary: >-
   Any employee can read every salary, nobody can get past page 1, and a failed load spins forever.
-  Each page also costs 51 requests instead of one.
+  Showing the first page also costs 21 requests instead of one.
 files:
   - path: src/staff/StaffList.tsx
     contextLineCount: 1
@@ -20,9 +21,7 @@ files:
        import { fetchStaff, unlessAborted } from '../api';
        import { Alert, PagedList, Spinner } from '../ui';
        import { StaffRow } from './StaffRow';
-       import type { Staff } from './types';
-
-       const NO_STAFF: Staff = { people: [], pageCount: 0 };
+       import type { Person } from './types';
 
        interface Props {
          office: string;
@@ -30,7 +29,7 @@ files:
 
        export function StaffList({ office }: Props) {
       +  const [page, setPage] = useState(1);
-      +  const [staff, setStaff] = useState(NO_STAFF);
+      +  const [staff, setStaff] = useState<Person[]>([]);
       +  const [error, setError] = useState<Error>();
       +  const [loading, setLoading] = useState(true);
       +
@@ -43,14 +42,14 @@ files:
       +    const { signal } = controller;
       +    setError(undefined);
       +    setLoading(true);
-      +    fetchStaff({ office, page }, signal)
-      +      .then((staffPage) => {
-      +        setStaff(staffPage);
+      +    fetchStaff({ office }, signal)
+      +      .then((people) => {
+      +        setStaff(people);
       +        setLoading(false);
       +      })
       +      .catch(unlessAborted(setError));
       +    return () => controller.abort();
-      +  }, [office, page]);
+      +  }, [office]);
       +
       +  if (loading) return <Spinner />;
       +  if (error) return <Alert error={error} />;
@@ -106,7 +105,7 @@ files:
            name: person.name,
       +    salary: formatMoney(person.salary),
            jobTitle: person.jobTitle,
-           departmentId: person.departmentId,
+      =    departmentId: person.departmentId,
            department: person.department,
            isViewer: person.id === viewer.id,
          };
@@ -124,8 +123,8 @@ issues:
     title: Every employee's browser receives the salaries
     explanation: >-
       The server puts `salary` in the response whoever is asking, and `isManager` only decides whether
-      React displays it. Any employee can open the browser's Network tab and read 50 salaries at a
-      time. Data that someone may not see has to be left out on the server.
+      React displays it. Any employee can open the browser's Network tab and read a whole office's
+      salaries. Data that someone may not see has to be left out on the server.
     detectionHint: Private data whose only protection is a condition in JSX.
     reviewComment: >-
       Hiding it in JSX still leaves each salary in the response for any employee to read.
@@ -144,27 +143,27 @@ issues:
     tag: N+1
     lineSelectors:
       - 'useDepartment('
-      - 'person.departmentId'
+      - { text: 'person.departmentId', occurrence: 1 }
       - 'department?.name'
       - 'fetchStaff('
       - 'rowComponent={StaffRow}'
     title: Each row requests its own department
     explanation: >-
-      `useDepartment` runs once in every row, so a page of 50 people sends one request for the list and 50
+      `useDepartment` runs once in every row, so a page of 20 people takes one request for the list and 20
       more for departments. Colleagues in the same department repeat the same request. The list
       endpoint can return the departments along with the people.
     detectionHint: A request inside a component that is rendered once for each list item.
     reviewComment: >-
-      This adds 50 requests to every page. Could the list ask for `include=department`, so that the
+      This adds up to 20 requests to every page. Could the list ask for `include=department`, so that the
       row just reads `person.department`?
     glossaryIds: [n-plus-one]
     fix:
       - path: src/staff/StaffList.tsx
         diff: |
           @@
-          -    fetchStaff({ office, page }, signal)
+          -    fetchStaff({ office }, signal)
           +    fetchStaff(
-          +      { office, page, include: 'department' },
+          +      { office, include: 'department' },
           +      signal,
           +    )
       - path: src/staff/StaffRow.tsx
@@ -180,36 +179,26 @@ issues:
     category: bug
     tag: Effect dependencies
     lineSelectors:
-      - { text: '}, [office, page]);', occurrence: 1 }
+      - '}, [office, page]);'
       - 'setPage(1);'
       - { text: 'useEffect(() => {', occurrence: 1 }
     title: Paging always returns to page 1
     explanation: >-
       The first effect is meant to reset the page when the office changes, but it also lists `page`
       as a dependency. Going to page 2 therefore runs it, and it sets the page straight back to 1.
-      Nobody can see past an office's first 50 people.
+      Nobody can see past an office's first 20 people.
     detectionHint: An effect that sets a state variable and also lists it as a dependency.
     reviewComment: >-
-      Because `page` is a dependency, this reset undoes every page change. `[office]` would stop that,
-      but a new office would still request the old page number first. Keying the list by `office`
-      resets it without the effect.
-    glossaryIds: [effect, dependency-array, remount]
+      Because `page` is a dependency, this reset undoes every page change. With `[office]` alone, it
+      would return to page 1 only when the office changes.
+    glossaryIds: [effect, dependency-array]
     fix:
       - path: src/staff/StaffList.tsx
         diff: |
           @@
-           export function StaffList({ office }: Props) {
-          +  return (
-          +    <StaffPages key={office} office={office} />
-          +  );
-          +}
-          +
-          +function StaffPages({ office }: Props) {
-          @@
-          -  useEffect(() => {
-          -    setPage(1);
+               setPage(1);
           -  }, [office, page]);
-          -
+          +  }, [office]);
   - id: loading-not-cleared-on-error
     category: bug
     tag: Error handling
@@ -241,8 +230,8 @@ issues:
           +        }),
           +      );
 safeLines:
-  - lineSelector: { text: '}, [office, page]);', occurrence: 2 }
-    reason: The effect that fetches reads both `office` and `page` and sets neither, so both belong in its dependencies.
+  - lineSelector: '}, [office]);'
+    reason: The effect that fetches loads the whole office and never reads `page`, so `office` is its only dependency.
   - lineSelector: 'controller.abort()'
     reason: The cleanup cancels only its own run's request, so a slow response cannot replace a newer one.
 glossaryIds: [abort-controller]

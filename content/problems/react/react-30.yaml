@@ -4,13 +4,14 @@ topic: sensitive-data
 title: Embed the billing portal
 description: >-
   The billing page of our single-page app now embeds the billing team's portal, which runs on its
-  own domain. The portal posts `token-request` to get the user's API access token, and
-  `help-request` when someone asks for support inside it. A portal session lasts 15 minutes, after
-  which the page returns to the account overview. The route requires sign-in, and our existing
-  `Embed` sets the frame's permissions and shows load errors.
+  own domain and posts `token-request` to get the user's API access token. A portal session lasts 15
+  minutes, after which our imported `router` returns to the account overview. For an overdue
+  account, the page also opens its help dialog on each visit. The route requires sign-in,
+  `useAccount` reads the loaded account from context, and our existing `Embed` sets the frame's
+  permissions and shows load errors.
 verdictSummary: >-
   Any site that opens the billing page can ask for the user's access token and get it. A leftover timer
-  pulls people away from other pages, and the hook depends on the id of a button that it does not own.
+  pulls people away from other pages, and a hook depends on the id of a button that it does not own.
 files:
   - path: src/billing/BillingPage.tsx
     contextLineCount: 2
@@ -22,6 +23,7 @@ files:
        import { router } from '../router';
        import { Embed, Page, useDialog } from '../ui';
        import { PORTAL_ORIGIN, PORTAL_SESSION_MS } from './config';
+       import { useOverdueHelp } from './useOverdueHelp';
        import { usePortalMessages } from './usePortalMessages';
 
        export function BillingPage() {
@@ -29,6 +31,7 @@ files:
 
       +  const token = useAccessToken();
       +  usePortalMessages(token);
+      +  useOverdueHelp();
       +
       +  useEffect(() => {
       +    setTimeout(() => {
@@ -53,6 +56,21 @@ files:
            </Page>
          );
        }
+  - path: src/billing/useOverdueHelp.ts
+    diff: |
+      @@
+      +import { useEffect } from 'react';
+      +import { useAccount } from '../account';
+      +
+      +export function useOverdueHelp() {
+      +  const { isOverdue } = useAccount();
+      +
+      +  useEffect(() => {
+      +    if (!isOverdue) return;
+      +
+      +    document.getElementById('help')?.click();
+      +  }, [isOverdue]);
+      +}
   - path: src/billing/usePortalMessages.ts
     diff: |
       @@
@@ -64,10 +82,6 @@ files:
       +      if (event.data === 'token-request') {
       +        const sender = event.source as Window;
       +        sender.postMessage({ token }, '*');
-      +      }
-      +
-      +      if (event.data === 'help-request') {
-      +        document.getElementById('help')?.click();
       +      }
       +    }
       +
@@ -155,41 +169,42 @@ issues:
     tag: Tight coupling
     lineSelectors:
       - 'getElementById'
-      - "'help-request'"
+      - 'function useOverdueHelp'
       - 'id="help"'
       - 'onClick={helpDialog.open}'
-      - 'usePortalMessages(token);'
+      - 'useOverdueHelp();'
     title: The hook depends on the page's markup
     explanation: >-
       The hook opens the dialog by finding the page's button in the DOM and clicking it. That works
       today, but no import or type records the link between the two files. If someone renames
-      `id="help"` or moves the button into a closed menu, help requests from the portal will do
-      nothing, with no error.
+      `id="help"` or moves the button into a closed menu, the dialog will stop opening for overdue
+      accounts, with no error.
     detectionHint: A lookup on `document` that operates an element which another component renders.
     reviewComment: >-
-      Clicking `#help` ties this hook to the page's markup. I'd take an `onHelpRequest` callback
-      instead, and let the page open its own dialog.
-    glossaryIds: [coupling]
+      Clicking `#help` ties this hook to the page's markup. I'd take an `onOverdue` callback instead,
+      and let the page open its own dialog.
+    glossaryIds: [coupling, effect-event]
     fix:
-      - path: src/billing/usePortalMessages.ts
+      - path: src/billing/useOverdueHelp.ts
         diff: |
           @@
-          -export function usePortalMessages(token: string) {
-          +export function usePortalMessages(
-          +  token: string,
-          +  onHelpRequest: () => void,
+          -import { useEffect } from 'react';
+          +import { useEffect, useEffectEvent } from 'react';
+          @@
+          -export function useOverdueHelp() {
+          +export function useOverdueHelp(
+          +  onOverdue: () => void,
           +) {
+             const { isOverdue } = useAccount();
+          +  const openHelp = useEffectEvent(onOverdue);
           @@
-          -        document.getElementById('help')?.click();
-          +        onHelpRequest();
-          @@
-          -  }, [token]);
-          +  }, [token, onHelpRequest]);
+          -    document.getElementById('help')?.click();
+          +    openHelp();
       - path: src/billing/BillingPage.tsx
         diff: |
           @@
-          -  usePortalMessages(token);
-          +  usePortalMessages(token, helpDialog.open);
+          -  useOverdueHelp();
+          +  useOverdueHelp(helpDialog.open);
           @@
           -        id="help"
 safeLines:
