@@ -46,6 +46,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       },
     },
     plugins: [
+      // An app built with the iOS 27 SDK needs the scene life cycle. Expo SDK 58 includes it.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      ['expo-navigation-bar', { enforceContrast: false }],
       ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
       [
         'expo-splash-screen',

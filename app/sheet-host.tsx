@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { startTransition, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '@/components/overlays/sheet';
@@ -23,7 +23,13 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const [openRequest, setOpenRequest] = useState<SheetRequest | null>(null);
 
   function openSheet(request: SheetRequest): void {
-    setOpenRequest((currentRequest) => currentRequest ?? request);
+    // A transition, so that feedback for the tap is painted while the sheet mounts.
+    startTransition(() => setOpenRequest((currentRequest) => currentRequest ?? request));
+  }
+
+  function removeSheet(): void {
+    setOpenRequest(null);
+    if (openRequest?.name === 'category') openRequest.onClose();
   }
 
   return (
@@ -32,7 +38,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       {openRequest && (
-        <Sheet onClose={() => setOpenRequest(null)}>
+        <Sheet onClose={removeSheet}>
           <SheetContent request={openRequest} />
         </Sheet>
       )}

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -5,7 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useTheme } from '@/providers/theme-provider';
 
-/** Hides the splash screen, and keeps the status bar and root view in the current theme. */
+/** Hides the splash screen, and keeps the system bars and root view in the current theme. */
 export function SystemUi(): ReactNode {
   const { colorScheme, colors } = useTheme();
 
@@ -17,5 +18,11 @@ export function SystemUi(): ReactNode {
     void setBackgroundColorAsync(colors.background);
   }, [colors.background]);
 
-  return <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />;
+  const iconStyle = colorScheme === 'dark' ? 'light' : 'dark';
+  return (
+    <>
+      <StatusBar style={iconStyle} />
+      <NavigationBar style={iconStyle} />
+    </>
+  );
 }

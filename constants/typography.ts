@@ -11,11 +11,6 @@ export const FONT_FAMILIES = {
 /** The advance width of an Inconsolata character, as a fraction of the font size. */
 export const CODE_CHARACTER_WIDTH_RATIO = 0.5;
 
-export const CODE_FONT: TextStyle = {
-  fontFamily: FONT_FAMILIES.code,
-  fontVariant: ['no-common-ligatures'],
-};
-
 export const TEXT_VARIANTS = {
   hero: { fontFamily: FONT_FAMILIES.serif, fontSize: 34, lineHeight: 41 },
   display: { fontFamily: FONT_FAMILIES.serif, fontSize: 30, lineHeight: 36 },
@@ -33,8 +28,8 @@ export const TEXT_VARIANTS = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
-  code: { ...CODE_FONT, fontSize: 14, lineHeight: 20 },
-  codeCaption: { ...CODE_FONT, fontSize: 13, lineHeight: 20 },
+  code: { fontFamily: FONT_FAMILIES.code, fontSize: 14, lineHeight: 20 },
+  codeCaption: { fontFamily: FONT_FAMILIES.code, fontSize: 13, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

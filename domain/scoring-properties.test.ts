@@ -18,18 +18,14 @@ const attempts = fc.constantFrom(...content.problems).chain((problem) => {
     lineId: fc.constantFrom(...issueLineIds, ...otherLineIds.slice(0, 3)),
     category: fc.constantFrom(...CATEGORIES),
   });
-  return fc
-    .uniqueArray(flag, { selector: ({ lineId }) => lineId })
-    .chain((flags) =>
-      fc
-        .shuffledSubarray(flags, { minLength: flags.length })
-        .map((shuffledFlags) => ({
-          problem,
-          flags,
-          shuffledFlags,
-          unflaggedLineId: unflaggedLineId!,
-        })),
-    );
+  return fc.uniqueArray(flag, { selector: ({ lineId }) => lineId }).chain((flags) =>
+    fc.shuffledSubarray(flags, { minLength: flags.length }).map((shuffledFlags) => ({
+      problem,
+      flags,
+      shuffledFlags,
+      unflaggedLineId: unflaggedLineId!,
+    })),
+  );
 });
 
 it('keeps the score between 0 and maxScore', () => {

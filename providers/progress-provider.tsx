@@ -1,4 +1,4 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, startTransition, useState, type ReactNode } from 'react';
 
 import type { Database, TransactionRunner } from '@/data/database/database';
 import { readProgress } from '@/data/database/progress-reader';
@@ -43,7 +43,8 @@ export function ProgressProvider({
       await write(database);
       return readProgress(database);
     });
-    setProgress(nextProgress);
+    // A transition, so that updating the covered screens does not delay the visible one.
+    startTransition(() => setProgress(nextProgress));
   }
 
   const actions: ProgressActions = {

@@ -13,7 +13,7 @@ export interface CategorySheetParams {
 }
 
 export type SheetRequest =
-  | { name: 'category'; params: CategorySheetParams }
+  | { name: 'category'; params: CategorySheetParams; onClose: () => void }
   | { name: 'glossary'; term: GlossaryTerm }
   | { name: 'store' };
 

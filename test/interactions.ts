@@ -66,7 +66,7 @@ export async function selectOption(name: string) {
 }
 
 export async function openTab(name: string) {
-  await pressElement(screen.getByRole('tab', { name }));
+  await pressElement(screen.getByRole(/^(tab|button)$/, { name }));
 }
 
 export async function pressAndroidBack() {

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -17,6 +17,9 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Stats', icon: 'graph' },
   { name: 'Settings', icon: 'gear' },
 ];
+
+/** iOS has no trait for the tab role, so VoiceOver would announce none. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Replaces the library's bar, whose fixed height clips large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Pressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => selectTab(name)}

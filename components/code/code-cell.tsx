@@ -15,7 +15,8 @@ export const CodeCell = memo(function CodeCell({
   marker,
   metrics,
   onPress,
-}: DiffCellProps): ReactNode {
+  isSelected,
+}: DiffCellProps & { isSelected: boolean }): ReactNode {
   const { colors } = useTheme();
   const { codeBackground, gutterBackground } = getLineAppearance(line, marker);
   const cellStyle = [
@@ -42,8 +43,12 @@ export const CodeCell = memo(function CodeCell({
     <Pressable
       role="button"
       aria-label={formatLineLabel(line, marker)}
+      aria-expanded={isSelected || undefined}
       onPress={() => onPress(line, marker)}
-      style={({ pressed }) => [cellStyle, pressed && { backgroundColor: colors.accentBackground }]}
+      style={({ pressed }) => [
+        cellStyle,
+        (pressed || (isSelected && !marker)) && { backgroundColor: colors.accentBackground },
+      ]}
     >
       {code}
     </Pressable>

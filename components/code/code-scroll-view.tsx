@@ -26,6 +26,7 @@ export function CodeScrollView({ rows, metrics, children }: CodeScrollViewProps)
     <View style={styles.viewport}>
       <ScrollView
         horizontal
+        tabIndex={0}
         bounces={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}

@@ -11,20 +11,31 @@ import { GapCell } from './gap-cell';
 import { GutterCell } from './gutter-cell';
 import { useDiffMetrics } from './use-diff-metrics';
 
-interface DiffViewProps {
+export interface DiffViewProps {
   lines: DiffLine[];
+  /** Renders only this many of `lines`, in a gutter that is sized for all of them. */
+  maxLineCount?: number;
   /** The line before `lines` when they continue a file, so that a gap between them is shown. */
   precedingLine?: DiffLine;
   /** Markers by lineId. */
   markers?: LineMarkers;
+  /** Keeps this line highlighted as if it were pressed. */
+  selectedLineId?: string | null;
   /** Makes the lines tappable. A new function re-renders every row. */
   onPressLine?: LinePressHandler;
 }
 
 /** The app's one diff renderer: a fixed gutter beside code that scrolls horizontally. */
-export function DiffView({ lines, precedingLine, markers, onPressLine }: DiffViewProps): ReactNode {
+export function DiffView({
+  lines,
+  maxLineCount,
+  precedingLine,
+  markers,
+  selectedLineId,
+  onPressLine,
+}: DiffViewProps): ReactNode {
   const metrics = useDiffMetrics(lines);
-  const rows = createDiffRows(lines, markers, precedingLine);
+  const rows = createDiffRows(lines.slice(0, maxLineCount), markers, precedingLine);
   const cellProps = { metrics, onPress: onPressLine };
 
   return (
@@ -43,7 +54,13 @@ export function DiffView({ lines, precedingLine, markers, onPressLine }: DiffVie
           row.type === 'gap' ? (
             <GapCell key={row.key} metrics={metrics} hiddenLineCount={row.hiddenLineCount} />
           ) : (
-            <CodeCell key={row.key} line={row.line} marker={row.marker} {...cellProps} />
+            <CodeCell
+              key={row.key}
+              line={row.line}
+              marker={row.marker}
+              isSelected={row.line.lineId === selectedLineId}
+              {...cellProps}
+            />
           ),
         )}
       </CodeScrollView>

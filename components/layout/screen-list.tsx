@@ -38,8 +38,8 @@ export function ScreenList<Item extends { id: string }>({
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentStyle}
       initialNumToRender={12}
-      windowSize={5}
-      automaticallyAdjustKeyboardInsets
+      windowSize={3}
+
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />

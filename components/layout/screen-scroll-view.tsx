@@ -15,6 +15,8 @@ export function ScreenScrollView({ isEdgeToEdge, children }: ScreenScrollViewPro
   const contentStyle = useScrollContentStyle();
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll a screen that holds no control.
+      tabIndex={0}
       contentContainerStyle={[contentStyle, styles.content, isEdgeToEdge && styles.edgeToEdge]}
     >
       {children}

@@ -1,45 +1,15 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/create-styles-hook';
+import { ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
 
 const SLIDE_ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const INSTANT_ANIMATION = { duration: 1 };
-
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessibilityLabel="Dismiss"
-      accessibilityHint="Returns to the screen behind"
-      style={styles.backdrop}
-    />
-  );
-}
-
-/** The library's own background and handle are focus stops that read as "Bottom Sheet". */
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
-}
-
-function SheetHandle(): ReactNode {
-  const styles = useStyles();
-  return <View style={styles.handle} />;
-}
 
 interface SheetProps {
   /** Called after the sheet has left the screen. The parent must then unmount it. */
@@ -52,7 +22,6 @@ interface SheetProps {
  * opening because a closed sheet can block touches (gorhom/react-native-bottom-sheet#2342).
  */
 export function Sheet({ onClose, children }: SheetProps): ReactNode {
-  const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
@@ -99,24 +68,10 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    marginVertical: SPACING.smallGap,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
-  },
+const styles = StyleSheet.create({
   content: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.screenMargin,
     paddingTop: SPACING.smallGap,
   },
-}));
+});

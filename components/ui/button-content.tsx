@@ -27,6 +27,7 @@ export interface ButtonAppearance {
   trailingIcon?: IconName;
   /** Shown in a badge after the label when above 0. */
   count?: number;
+  /** Shows a spinner instead of `leadingIcon` and `count`. */
   isBusy?: boolean;
   disabled?: boolean;
 }
@@ -57,7 +58,7 @@ export function ButtonContent({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
-      {leadingIcon && <Icon name={leadingIcon} size={16} color={labelColor} />}
+      {!isBusy && leadingIcon && <Icon name={leadingIcon} size={16} color={labelColor} />}
       <Text
         variant="heading"
         color={labelColor}
@@ -67,7 +68,7 @@ export function ButtonContent({
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={labelColor} />}
-      {count > 0 && (
+      {!isBusy && count > 0 && (
         <View style={styles.count}>
           <Text variant="badge" color="onAccent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {count}

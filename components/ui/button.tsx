@@ -4,7 +4,7 @@ import { Pressable, type AccessibilityProps, type StyleProp, type ViewStyle } fr
 import { ButtonContent, type ButtonAppearance } from './button-content';
 
 /** The props that React Native's and Gesture Handler's `Pressable` have in common. */
-interface CommonPressableProps extends AccessibilityProps {
+export interface CommonPressableProps extends AccessibilityProps {
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

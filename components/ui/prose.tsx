@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { CODE_FONT } from '@/constants/typography';
+import { FONT_FAMILIES } from '@/constants/typography';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
 import { Text, type TextProps } from './text';
@@ -29,5 +29,5 @@ export function Prose({ children, ...props }: ProseProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  code: { ...CODE_FONT, backgroundColor: colors.surfaceMuted },
+  code: { fontFamily: FONT_FAMILIES.code, backgroundColor: colors.surfaceMuted },
 }));

@@ -24,6 +24,9 @@ export async function insertAttempt(
 ): Promise<void> {
   const attemptId = randomUUID();
   const result = scoreAttempt(problem, flags);
+  const outcomeByIssueId = Object.fromEntries(
+    result.issueResults.map(({ issue, outcome }) => [issue.issueId, outcome]),
+  );
   const missedIssueIds = result.issueResults
     .filter(({ outcome }) => outcome === 'missed')
     .map(({ issue }) => issue.issueId);
@@ -46,12 +49,11 @@ export async function insertAttempt(
       result.falseFlags.length,
     ],
   );
-  for (const { issue, outcome } of result.issueResults) {
-    await database.runAsync(
-      'INSERT INTO issue_outcome (attempt_id, problem_id, issue_id, outcome) VALUES (?, ?, ?, ?)',
-      [attemptId, problem.id, issue.issueId, outcome],
-    );
-  }
+  await database.runAsync(
+    `INSERT INTO issue_outcome (attempt_id, problem_id, issue_id, outcome)
+     SELECT ?, ?, key, value FROM json_each(?)`,
+    [attemptId, problem.id, JSON.stringify(outcomeByIssueId)],
+  );
   await database.runAsync(
     `INSERT INTO problem_status (problem_id, state, last_attempt_id) VALUES (?, ?, ?)
      ON CONFLICT (problem_id)

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { ScreenList } from '@/components/layout/screen-list';
 import { EmptyState, EmptyStateIcon } from '@/components/ui/empty-state';
@@ -35,7 +35,7 @@ export function GlossaryList(): ReactNode {
   const [query, setQuery] = useState('');
   const terms = searchGlossary(useContent().glossary, useDeferredValue(query));
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <View style={styles.search}>
         <SearchField label="Search terms" query={query} onChangeQuery={setQuery} />
       </View>
@@ -54,11 +54,12 @@ export function GlossaryList(): ReactNode {
           </View>
         }
       />
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   search: {
     ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.screenMargin,

@@ -6,37 +6,39 @@ import { Notice } from '@/components/ui/notice';
 import { createErrorIndicator } from '@/constants/indicators';
 import { SPACING } from '@/constants/layout';
 
+import type { SubmissionStatus } from '../hooks/use-submission';
+
 const SAVE_ERROR = createErrorIndicator(
   'Couldn’t save your review. Nothing is lost: send it again.',
 );
 
 interface ReviewActionsProps {
   flagCount: number;
-  hasSaveFailed: boolean;
+  status: SubmissionStatus;
   onSubmit: () => void;
 }
 
-export function ReviewActions({
-  flagCount,
-  hasSaveFailed,
-  onSubmit,
-}: ReviewActionsProps): ReactNode {
+export function ReviewActions({ flagCount, status, onSubmit }: ReviewActionsProps): ReactNode {
+  const hasFlags = flagCount > 0;
+  const isSaving = status === 'saving';
   return (
     <>
-      {hasSaveFailed && <Notice {...SAVE_ERROR} />}
+      {status === 'failed' && <Notice {...SAVE_ERROR} />}
       <View style={styles.row}>
         <Button
           label="Approve"
           variant="secondary"
           leadingIcon="check"
-          disabled={flagCount > 0}
+          disabled={hasFlags}
+          isBusy={isSaving && !hasFlags}
           onPress={onSubmit}
           style={styles.approve}
         />
         <Button
           label="Submit flags"
           count={flagCount}
-          disabled={flagCount === 0}
+          disabled={!hasFlags}
+          isBusy={isSaving && hasFlags}
           onPress={onSubmit}
           style={styles.submit}
         />

@@ -16,11 +16,14 @@ const FLAG_LIMIT_TOAST: Indicator = {
 
 interface FlagsState {
   flags: Flag[];
+  /** The line whose category sheet is open. */
+  selectedLineId: string | null;
   editFlag: LinePressHandler;
 }
 
 export function useFlags(): FlagsState {
   const [flags, setFlags] = useState<Flag[]>([]);
+  const [selectedLineId, setSelectedLineId] = useState<string | null>(null);
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const isAtLimit = flags.length >= MAX_FLAG_COUNT;
@@ -33,8 +36,10 @@ export function useFlags(): FlagsState {
         return;
       }
       const { lineId } = line;
+      setSelectedLineId(lineId);
       openSheet({
         name: 'category',
+        onClose: () => setSelectedLineId(null),
         params: {
           line,
           selectedCategory: CATEGORIES.find((category) => category === marker),
@@ -49,5 +54,5 @@ export function useFlags(): FlagsState {
     [isAtLimit, openSheet, showToast],
   );
 
-  return { flags, editFlag };
+  return { flags, selectedLineId, editFlag };
 }

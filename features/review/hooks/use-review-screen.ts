@@ -6,13 +6,14 @@ import { useProblem } from '@/providers/content-context';
 
 import { useFlags } from './use-flags';
 import { useLeaveConfirmation, type LeaveConfirmation } from './use-leave-confirmation';
-import { useSubmission } from './use-submission';
+import { useSubmission, type SubmissionStatus } from './use-submission';
 
 interface ReviewScreenState {
   problem: Problem;
   markers: LineMarkers;
   flagCount: number;
-  hasSaveFailed: boolean;
+  selectedLineId: string | null;
+  submissionStatus: SubmissionStatus;
   leaveConfirmation: LeaveConfirmation | null;
   editFlag: LinePressHandler;
   submitReview: () => void;
@@ -20,14 +21,15 @@ interface ReviewScreenState {
 
 export function useReviewScreen({ problemId, sequence }: ReviewParams): ReviewScreenState {
   const problem = useProblem(problemId);
-  const { flags, editFlag } = useFlags();
-  const { hasSaveFailed, submitFlags } = useSubmission(problem, sequence);
+  const { flags, selectedLineId, editFlag } = useFlags();
+  const { status, submitFlags } = useSubmission(problem, sequence);
 
   return {
     problem,
     markers: Object.fromEntries(flags.map((flag) => [flag.lineId, flag.category])),
     flagCount: flags.length,
-    hasSaveFailed,
+    selectedLineId,
+    submissionStatus: status,
     leaveConfirmation: useLeaveConfirmation(),
     editFlag,
     submitReview: () => void submitFlags(flags),

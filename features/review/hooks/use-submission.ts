@@ -8,8 +8,10 @@ import { scoreAttempt } from '@/domain/scoring';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useProgressActions } from '@/providers/progress-provider';
 
+export type SubmissionStatus = 'editing' | 'saving' | 'failed';
+
 interface SubmissionState {
-  hasSaveFailed: boolean;
+  status: SubmissionStatus;
   /** Stores the attempt and replaces the review with its result. No flags is an approval. */
   submitFlags: (flags: Flag[]) => Promise<void>;
 }
@@ -18,18 +20,18 @@ export function useSubmission(problem: Problem, sequence: ProblemSequence): Subm
   const { recordAttempt } = useProgressActions();
   const navigation = useStackNavigation();
   const [startedAt] = useState(() => new Date());
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [status, setStatus] = useState<SubmissionStatus>('editing');
   const isSubmittedRef = useRef(false);
 
   async function submitFlags(flags: Flag[]): Promise<void> {
     if (isSubmittedRef.current) return;
     isSubmittedRef.current = true;
-    setHasSaveFailed(false);
+    setStatus('saving');
     try {
       await recordAttempt({ problem, flags, startedAt });
     } catch {
       isSubmittedRef.current = false;
-      setHasSaveFailed(true);
+      setStatus('failed');
       return;
     }
 
@@ -38,5 +40,5 @@ export function useSubmission(problem: Problem, sequence: ProblemSequence): Subm
     navigation.replace('Result', { problemId: problem.id, sequence, flags });
   }
 
-  return { hasSaveFailed, submitFlags };
+  return { status, submitFlags };
 }

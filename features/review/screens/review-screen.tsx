@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { DiffView } from '@/components/code/diff-view';
-import { FileSection } from '@/components/code/file-section';
 import { CloseButton } from '@/components/layout/close-button';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
 import { StackScreen } from '@/components/layout/stack-screen';
 import type { RouteProps } from '@/constants/routes';
 
 import { LeaveDialog } from '../components/leave-dialog';
+import { PullRequestFiles } from '../components/pull-request-files';
 import { PullRequestHeader } from '../components/pull-request-header';
 import { ReviewActions } from '../components/review-actions';
 import { ReviewTimer } from '../components/review-timer';
 import { useReviewScreen } from '../hooks/use-review-screen';
 
 export function ReviewScreen({ route }: RouteProps<'Review'>): ReactNode {
-  const { problem, markers, flagCount, hasSaveFailed, leaveConfirmation, editFlag, submitReview } =
-    useReviewScreen(route.params);
+  const review = useReviewScreen(route.params);
+  const { problem, flagCount, leaveConfirmation } = review;
 
   return (
     <StackScreen
@@ -25,18 +24,19 @@ export function ReviewScreen({ route }: RouteProps<'Review'>): ReactNode {
       footer={
         <ReviewActions
           flagCount={flagCount}
-          hasSaveFailed={hasSaveFailed}
-          onSubmit={submitReview}
+          status={review.submissionStatus}
+          onSubmit={review.submitReview}
         />
       }
     >
       <ScreenScrollView isEdgeToEdge>
         <PullRequestHeader problem={problem} />
-        {problem.files.map((file) => (
-          <FileSection key={file.path} file={file}>
-            <DiffView lines={file.lines} markers={markers} onPressLine={editFlag} />
-          </FileSection>
-        ))}
+        <PullRequestFiles
+          files={problem.files}
+          markers={review.markers}
+          selectedLineId={review.selectedLineId}
+          onPressLine={review.editFlag}
+        />
       </ScreenScrollView>
       {leaveConfirmation && <LeaveDialog flagCount={flagCount} {...leaveConfirmation} />}
     </StackScreen>

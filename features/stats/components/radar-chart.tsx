@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Deferred } from '@/components/layout/deferred';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_INDICATORS } from '@/constants/indicators';
 import { SPACING } from '@/constants/layout';
@@ -41,8 +42,8 @@ export function RadarChart({ accuracies }: { accuracies: CategoryAccuracy[] }): 
   const labelWidth = LABEL_WIDTH * Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
   const canvasSize = Math.min(MAX_CANVAS_SIZE, width - 2 * (SPACING.screenMargin + labelWidth + 4));
   // A canvas can be blank after a tab switch (Shopify/react-native-skia#2718), so it is mounted on
-  // each focus. Deferring that lets the rest of the screen appear first.
-  const isCanvasMounted = useDeferredValue(useIsFocused(), false);
+  // each focus.
+  const isFocused = useIsFocused();
 
   const [top, right, bottomRight, bottomLeft, left] = accuracies.map((accuracy) => (
     <View key={accuracy.category} style={[styles.label, { width: labelWidth }]}>
@@ -64,7 +65,11 @@ export function RadarChart({ accuracies }: { accuracies: CategoryAccuracy[] }): 
       <View style={styles.row}>
         <View style={sideLabelOffset}>{left}</View>
         <View style={[styles.canvas, { width: canvasSize, height: canvasSize }]}>
-          {isCanvasMounted && <RadarCanvas accuracies={accuracies} size={canvasSize} />}
+          {isFocused && (
+            <Deferred>
+              <RadarCanvas accuracies={accuracies} size={canvasSize} />
+            </Deferred>
+          )}
         </View>
         <View style={sideLabelOffset}>{right}</View>
       </View>

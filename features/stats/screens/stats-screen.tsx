@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Columns } from '@/components/layout/columns';
+import { Deferred } from '@/components/layout/deferred';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
 import { TabScreen } from '@/components/layout/tab-screen';
 import { LevelList } from '@/components/problems/level-list';
@@ -29,21 +30,28 @@ export function StatsScreen(): ReactNode {
           <FeaturedCard label="Accuracy by category">
             <RadarChart accuracies={stats.categoryAccuracies} />
           </FeaturedCard>
-          <Columns minColumnWidth={96}>
-            <StatTile label="Clean PRs approved" ratio={stats.approvalAccuracy} format="fraction" />
-            <StatTile
-              label="Flags that were real"
-              ratio={stats.flagPrecision}
-              format="percentage"
-            />
-            {wordingTile}
-          </Columns>
-          <MostMissedSection tags={stats.mostMissedTags} />
-          {FRAMEWORKS.map((framework) => (
-            <Section key={framework} title={`Solved · ${FRAMEWORK_LABELS[framework]}`}>
-              <LevelList framework={framework} />
-            </Section>
-          ))}
+          <Deferred>
+            <Columns minColumnWidth={96}>
+              <StatTile
+                label="Clean PRs approved"
+                ratio={stats.approvalAccuracy}
+                format="fraction"
+              />
+              <StatTile
+                label="Flags that were real"
+                ratio={stats.flagPrecision}
+                format="percentage"
+              />
+              {wordingTile}
+            </Columns>
+
+            <MostMissedSection tags={stats.mostMissedTags} />
+            {FRAMEWORKS.map((framework) => (
+              <Section key={framework} title={`Solved · ${FRAMEWORK_LABELS[framework]}`}>
+                <LevelList framework={framework} />
+              </Section>
+            ))}
+          </Deferred>
         </ScreenScrollView>
       ) : (
         <ScreenScrollView>
