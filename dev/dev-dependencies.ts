@@ -1,7 +1,8 @@
 import type { Dependencies } from '@/app/dependencies';
 import { bundledContent } from '@/data/bundled-content';
 import { loadContent, type RawContent } from '@/data/content-loader';
-import type { Database } from '@/data/database/database';
+import { createTransactionRunner, type Database } from '@/data/database/database';
+import { migrateDatabase } from '@/data/database/migrations';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createElement } from 'react';
 
@@ -38,9 +39,9 @@ async function openDatabase(
 
   const database = await openDevDatabase();
   if (sample) {
-    await database.withTransactionAsync(() =>
-      writeSampleProgress(database, sample, loadContent(rawContent)),
-    );
+    const runTransaction = createTransactionRunner(database);
+    await migrateDatabase(runTransaction);
+    await runTransaction(() => writeSampleProgress(database, sample, loadContent(rawContent)));
   }
   return database;
 }

@@ -3,7 +3,7 @@ import type { Problem } from '@/domain/content-schema';
 import { getProblemLines } from '@/domain/diff';
 
 const SCALE_FACTOR = 10;
-const LONG_DIFF_LINE_COUNT = 600;
+export const LONG_DIFF_LINE_COUNT = 600;
 
 export const LONG_PROBLEM_TITLE = 'A 600-line pull request';
 

@@ -2,7 +2,7 @@ import type { DiffFile, DiffLine, Issue, Problem } from './content-schema';
 
 export const DIFF_SIGNS: Record<DiffLine['kind'], string> = { add: '+', del: '-', ctx: ' ' };
 
-export interface LineLocation {
+interface LineLocation {
   path: string;
   line: DiffLine;
 }

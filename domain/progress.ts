@@ -3,7 +3,7 @@ import type { Outcome } from './scoring';
 
 export type ProblemState = 'new' | 'passed' | 'missed';
 
-export interface ProblemStatus {
+interface ProblemStatus {
   state: ProblemState;
   bookmarked: boolean;
 }

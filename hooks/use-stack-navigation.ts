@@ -16,10 +16,12 @@ type Destination = {
     : [name: Name, params: StackParamList[Name]];
 }[RouteName];
 
+const RESULT_ROUTE_NAMES: string[] = ['Result', 'Answers', 'Explanation'] satisfies RouteName[];
+
 interface StackNavigation {
   push: (...destination: Destination) => void;
   replace: (...destination: Destination) => void;
-  /** Like `push`, but first removes Result and the screens above it, so that Back skips them. */
+  /** Like `push`, but first removes a finished attempt's screens, so that Back skips them. */
   pushReplacingResult: (...destination: Destination) => void;
   goBack: () => void;
   goToTab: (tabName: keyof TabParamList) => void;
@@ -35,13 +37,13 @@ export function useStackNavigation(): StackNavigation {
 
   function pushReplacingResult(...[name, params]: Destination): void {
     const routes = navigation.getState()?.routes ?? [];
-    const resultIndex = routes.findIndex((route) => route.name === 'Result');
-    if (resultIndex === -1) {
+    const keptRoutes = routes.filter((route) => !RESULT_ROUTE_NAMES.includes(route.name));
+    if (keptRoutes.length === routes.length) {
       dispatchIfFocused(StackActions.push(name, params));
-      return;
+    } else {
+      const nextState = { index: keptRoutes.length, routes: [...keptRoutes, { name, params }] };
+      dispatchIfFocused({ type: 'RESET', payload: nextState });
     }
-    const nextRoutes = [...routes.slice(0, resultIndex), { name, params }];
-    dispatchIfFocused({ type: 'RESET', payload: { index: resultIndex, routes: nextRoutes } });
   }
 
   return {

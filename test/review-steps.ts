@@ -27,7 +27,7 @@ export function queryReviewTitle(problemId: string) {
 }
 
 /** Starts on Home. */
-export async function openLevelOf(problemId: string) {
+async function openLevelOf(problemId: string) {
   const { framework, level } = getProblem(problemId);
   await selectOption(FRAMEWORK_LABELS[framework]);
   await pressButton(`${FRAMEWORK_LABELS[framework]} ${LEVEL_LABELS[level]}`);

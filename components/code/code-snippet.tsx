@@ -4,10 +4,24 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { CodeLine } from '@/domain/content-schema';
 import { getCommonIndentWidth } from '@/domain/diff';
-import { decodeSyntaxTokens, removeLeadingCharacters } from '@/domain/syntax-tokens';
+import {
+  decodeSyntaxTokens,
+  removeLeadingCharacters,
+  type SyntaxToken,
+} from '@/domain/syntax-tokens';
 import { createStylesHook } from '@/hooks/create-styles-hook';
 
 import { SyntaxText } from './syntax-text';
+
+/** A zero-width space, the hyphen, a word joiner and `>`: a line wraps before it, never inside. */
+const UNBREAKABLE_ARROW = '\u200B-\u2060>';
+
+function getDisplayTokens({ text, syntax }: CodeLine, indentWidth: number): SyntaxToken[] {
+  return removeLeadingCharacters(decodeSyntaxTokens(text, syntax), indentWidth).map((token) => ({
+    ...token,
+    text: token.text.replaceAll('->', UNBREAKABLE_ARROW),
+  }));
+}
 
 interface CodeSnippetProps {
   lines: CodeLine[];
@@ -23,10 +37,10 @@ export function CodeSnippet({ lines }: CodeSnippetProps): ReactNode {
       {isBlank ? (
         <SyntaxText tokens={[{ kind: 'comment', text: '(empty line)' }]} />
       ) : (
-        lines.map(({ text, syntax }, index) => (
+        lines.map((line, index) => (
           <SyntaxText
             key={index}
-            tokens={removeLeadingCharacters(decodeSyntaxTokens(text, syntax), indentWidth)}
+            tokens={getDisplayTokens(line, indentWidth)}
             style={styles.line}
           />
         ))

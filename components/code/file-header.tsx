@@ -9,6 +9,9 @@ import { createStylesHook } from '@/hooks/create-styles-hook';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
+/** A longer file name, such as a migration's, leaves no room for a readable directory. */
+const MAX_NAME_LENGTH_WITH_DIRECTORY = 32;
+
 interface FileHeaderProps {
   file: DiffFile;
 }
@@ -33,7 +36,7 @@ export function FileHeader({ file: { path, lines } }: FileHeaderProps): ReactNod
           ellipsizeMode="head"
           style={styles.directory}
         >
-          {path.slice(0, -fileName.length)}
+          {fileName.length <= MAX_NAME_LENGTH_WITH_DIRECTORY && path.slice(0, -fileName.length)}
         </Text>
         <Text variant="codeCaption" style={styles.fileName}>
           {fileName}

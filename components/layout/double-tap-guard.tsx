@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+
+import { TouchBlocker } from './touch-blocker';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -21,15 +22,5 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
     }, []),
   );
 
-  return (
-    // Without collapsable={false}, Fabric would flatten this view and move its children each time.
-    <View collapsable={false} style={[styles.container, !isInteractive && styles.inert]}>
-      {children}
-    </View>
-  );
+  return <TouchBlocker isBlocking={!isInteractive}>{children}</TouchBlocker>;
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  inert: { pointerEvents: 'none' },
-});

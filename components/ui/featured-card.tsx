@@ -12,7 +12,7 @@ interface FeaturedCardProps extends ViewProps {
   label?: string;
 }
 
-/** The outlined card with a hard shadow. A screen shows at most one at a time. */
+/** The outlined card with a hard shadow. It marks what matters most in a section. */
 export function FeaturedCard({ label, style, ...props }: FeaturedCardProps): ReactNode {
   const styles = useStyles();
   const hasLabel = label !== undefined;

@@ -4,7 +4,7 @@ import type { TransactionRunner } from './database';
  * Entry N takes the schema from version N to N + 1. Append new entries and never edit a released
  * one. Rows are ordered by `sequence_number`, because the device's clock can move backwards.
  */
-export const MIGRATIONS: string[] = [
+const MIGRATIONS: string[] = [
   `
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

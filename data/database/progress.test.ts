@@ -61,10 +61,16 @@ it('reads only the last attempt of a problem', async () => {
   ]);
 });
 
-it('counts misses over all attempts, and a wrong category as none', async () => {
-  await recordAttempt({});
-  await recordAttempt({});
+it('does not count a wrong category as a miss', async () => {
   await recordAttempt({ L1: 'design' });
+
+  expect((await readProgress(database)).issueMissCounts).toEqual([]);
+});
+
+it('counts misses over all attempts', async () => {
+  await recordAttempt({});
+  await recordAttempt({});
+  await recordAttempt({ L1: 'bug' });
 
   expect((await readProgress(database)).issueMissCounts).toEqual([
     { problemId: 'problem', issueId: 'issue', missCount: 2, lastSequenceNumber: 2 },

@@ -20,7 +20,7 @@ const claimsSchema = z.object({
 
 export type ProofClaims = z.infer<typeof claimsSchema>;
 
-export interface VerificationKeys {
+interface VerificationKeys {
   publicKey: string;
   deviceKey: string;
 }

@@ -6,7 +6,7 @@ import type { TransactionRunner } from '../database/database';
 import { readProofs, upsertEntitlements } from '../database/entitlement-repository';
 
 /** `failed` covers an invalid proof, a failed write and an unexpected adapter error. */
-export type FailureStatus = BillingErrorCode | 'failed';
+type FailureStatus = BillingErrorCode | 'failed';
 export type PurchaseStatus = 'purchased' | 'restored' | 'nothingToRestore' | FailureStatus;
 
 export interface PurchaseResult {

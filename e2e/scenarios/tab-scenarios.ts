@@ -37,7 +37,7 @@ export const tabsWithProgress: Scenario = {
   },
 };
 
-const library: Scenario = {
+export const library: Scenario = {
   name: 'the library',
   options: { sample: 'partial' },
   async run(app, inspectState) {
@@ -55,7 +55,7 @@ const library: Scenario = {
   },
 };
 
-const settingsPages: Scenario = {
+export const settingsPages: Scenario = {
   name: 'the settings pages',
   options: {},
   async run(app, inspectState) {

@@ -2,7 +2,7 @@ import { content } from '@/test/real-content';
 
 import { allScenarios } from '../scenarios/all-scenarios';
 import { flaggedReview } from '../scenarios/review-scenarios';
-import { tabsWithProgress } from '../scenarios/tab-scenarios';
+import { library, settingsPages, tabsWithProgress } from '../scenarios/tab-scenarios';
 import { test, type AppPage } from '../support/app-page';
 import { runScenario, type Scenario } from '../support/scenario';
 
@@ -34,6 +34,13 @@ const DEVICES = [
     height: 844,
     insets: { top: 47, bottom: 34 },
     scenarios: [...allScenarios, ...diffSizeScenarios],
+  },
+  // Shows what the phone sizes leave below the fold.
+  {
+    width: 390,
+    height: 2000,
+    insets: { top: 47, bottom: 34 },
+    scenarios: [flaggedReview, tabsWithProgress, library, settingsPages],
   },
   {
     width: 820,

@@ -15,7 +15,10 @@ function getAnnotations(lineId: string, categoryByLineId: Record<string, Categor
 
 it('puts a hit under the flagged line and names the other lines that count', () => {
   expect(getAnnotations('L2', { L2: 'security' })).toMatchObject([
-    { heading: { label: 'Hit · XSS' }, footnote: 'Security. Also counts on File.php, line 3.' },
+    {
+      heading: { label: 'Hit · XSS' },
+      footnote: 'Security. Also counts on File.php, line\u00A03.',
+    },
   ]);
 });
 

@@ -25,7 +25,7 @@ export function formatLineReferences(problem: Problem, lineIds: string[]): strin
     .flatMap(({ path, lines }) => {
       const numbers = lines.filter((line) => lineIds.includes(line.lineId)).map(formatLineNumber);
       if (numbers.length === 0) return [];
-      return `${getFileName(path)}, ${numbers.length === 1 ? 'line' : 'lines'} ${numbers.join(', ')}`;
+      return `${getFileName(path)}, ${numbers.length === 1 ? 'line' : 'lines'}\u00A0${numbers.join(', ')}`;
     })
     .join('; ');
 }

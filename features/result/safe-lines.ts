@@ -1,5 +1,4 @@
 import type { Problem, SafeLine } from '@/domain/content-schema';
-import { getLineLocation } from '@/domain/diff';
 import type { Flag } from '@/domain/flags';
 
 /** A flagged safe line is explained with its false flag instead. */
@@ -11,8 +10,5 @@ export function getUnflaggedSafeLines(problem: Problem, falseFlags: Flag[]): Saf
 
 export function getFalseFlagReason(problem: Problem, { lineId }: Flag): string {
   const safeLine = problem.safeLines.find((candidate) => candidate.lineId === lineId);
-  if (safeLine) return safeLine.reason;
-  return getLineLocation(problem, lineId).line.kind === 'del'
-    ? 'The pull request removes this line, and nothing is lost with it.'
-    : 'Nothing on this line needs a review comment.';
+  return safeLine?.reason ?? 'Nothing on this line needs a review comment.';
 }

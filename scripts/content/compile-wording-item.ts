@@ -5,7 +5,7 @@ import { CATEGORIES, TONES } from '@/domain/taxonomy';
 
 import { codeSampleSchema } from './code-sample';
 import { getFrameworkFromId } from './compile-problem';
-import type { DiffRow } from './diff-block';
+import type { SourceRow } from './diff-block';
 import { annotateRows, createDiffLines } from './hunks';
 import { proseSchema } from './prose-schema';
 import type { Tokenizer } from './tokenizer';
@@ -26,7 +26,7 @@ const itemDefinitionSchema = z.strictObject({
 
 export function compileWordingItemFile(filePath: string, tokenize: Tokenizer): WordingItem {
   return compileYamlFile(filePath, itemDefinitionSchema, ({ snippet, ...fields }, id) => {
-    const rows = snippet.code.split('\n').map((text): DiffRow => ({ kind: 'add', text }));
+    const rows = snippet.code.split('\n').map((text): SourceRow => ({ kind: 'add', text }));
     return {
       id,
       framework: getFrameworkFromId(id),

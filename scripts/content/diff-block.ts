@@ -2,7 +2,7 @@ import type { DiffLine } from '@/domain/content-schema';
 
 import { AuthoringError } from './authoring-error';
 
-export interface DiffRow {
+export interface SourceRow {
   kind: DiffLine['kind'];
   text: string;
   /** Set on an unchanged row that stays visible at any distance from a change. */
@@ -11,7 +11,7 @@ export interface DiffRow {
 
 const HUNK_MARKER = '@@';
 
-function parseRow(row: string, rowNumber: number): DiffRow {
+function parseRow(row: string, rowNumber: number): SourceRow {
   const text = row.slice(1).trimEnd();
   switch (row.charAt(0)) {
     case '+':
@@ -31,8 +31,8 @@ function parseRow(row: string, rowNumber: number): DiffRow {
 }
 
 /** Parses a `diff` field into hunks. Each hunk starts with a row that holds only `@@`. */
-export function parseDiffBlock(diff: string): DiffRow[][] {
-  const hunks: DiffRow[][] = [];
+export function parseDiffBlock(diff: string): SourceRow[][] {
+  const hunks: SourceRow[][] = [];
   for (const [index, row] of diff.trim().split('\n').entries()) {
     const currentHunk = hunks.at(-1);
     if (row.trimEnd() === HUNK_MARKER) {
@@ -46,10 +46,10 @@ export function parseDiffBlock(diff: string): DiffRow[][] {
   return hunks;
 }
 
-export function getOldLines(rows: DiffRow[]): string[] {
+export function getOldLines(rows: SourceRow[]): string[] {
   return rows.filter((row) => row.kind !== 'add').map((row) => row.text);
 }
 
-export function getNewLines(rows: DiffRow[]): string[] {
+export function getNewLines(rows: SourceRow[]): string[] {
   return rows.filter((row) => row.kind !== 'del').map((row) => row.text);
 }

@@ -3,7 +3,7 @@ import { diffArrays } from 'diff';
 import type { Issue } from '@/domain/content-schema';
 
 import { AuthoringError, prefixAuthoringErrors } from './authoring-error';
-import { getNewLines, getOldLines, parseDiffBlock, type DiffRow } from './diff-block';
+import { getNewLines, getOldLines, parseDiffBlock, type SourceRow } from './diff-block';
 import { annotateRows, createDiffLines, removeCommonIndentation, selectHunks } from './hunks';
 import type { Patch } from './problem-definition';
 import { getLanguage, type Tokenizer } from './tokenizer';
@@ -13,7 +13,7 @@ export type SourceTree = Record<string, string[]>;
 
 const FIX_CONTEXT_LINE_COUNT = 2;
 
-function applyHunk(lines: string[], hunk: DiffRow[]): string[] {
+function applyHunk(lines: string[], hunk: SourceRow[]): string[] {
   const oldLines = getOldLines(hunk);
   const isNewFile = lines.length === 0 && oldLines.length === 0;
   if (isNewFile) return getNewLines(hunk);
@@ -41,9 +41,9 @@ export function applyFix(sourceTree: SourceTree, patches: Patch[]): SourceTree {
   return fixedTree;
 }
 
-function compareLines(oldLines: string[], newLines: string[]): DiffRow[] {
+function compareLines(oldLines: string[], newLines: string[]): SourceRow[] {
   return diffArrays(oldLines, newLines).flatMap(({ added, removed, value }) =>
-    value.map((text): DiffRow => {
+    value.map((text): SourceRow => {
       if (added) return { kind: 'add', text };
       return { kind: removed ? 'del' : 'ctx', text };
     }),

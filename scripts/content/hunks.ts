@@ -6,19 +6,19 @@ import {
   type SyntaxToken,
 } from '@/domain/syntax-tokens';
 
-import { getNewLines, getOldLines, type DiffRow } from './diff-block';
+import { getNewLines, getOldLines, type SourceRow } from './diff-block';
 import type { Language, Tokenizer } from './tokenizer';
 
 /** A shorter gap is shown in full, since its separator would save almost no room. */
 const MIN_GAP_LINE_COUNT = 3;
 
-export interface AnnotatedRow extends DiffRow, Pick<DiffLine, 'oldNo' | 'newNo'> {
+interface AnnotatedRow extends SourceRow, Pick<DiffLine, 'oldNo' | 'newNo'> {
   tokens: SyntaxToken[];
 }
 
 /** Adds line numbers and tokens. The old and the new source are tokenized separately. */
 export function annotateRows(
-  rows: DiffRow[],
+  rows: SourceRow[],
   language: Language,
   tokenize: Tokenizer,
 ): AnnotatedRow[] {

@@ -51,6 +51,16 @@ it('continues a topic at its first new problem', async () => {
   expect(queryReviewTitle('laravel-07')).toBeOnTheScreen();
 });
 
+it('restarts a finished topic at its first problem', async () => {
+  await renderApp({ passedIds: ['react-04', 'react-10', 'react-13', 'react-16'] });
+  await openSection('Topics');
+  await pressButton('Async requests');
+
+  await pressButton('Practice again');
+
+  expect(queryReviewTitle('react-04')).toBeOnTheScreen();
+});
+
 it('narrows the glossary to the search', async () => {
   await renderApp();
 

@@ -12,10 +12,15 @@ beforeEach(async () => {
   await renderApp({ database });
 });
 
-it('confirms the unescaped line without recording an attempt', async () => {
+it('confirms the unescaped line', async () => {
   await pressButton(/\{!! \$post->body !!\}/);
 
   expect(screen.getByText(/^That’s it/)).toBeOnTheScreen();
+});
+
+it('records no attempt for the practice line', async () => {
+  await pressElement(getDiffRow('L3'));
+
   expect(await database.countRows('attempt')).toBe(0);
 });
 

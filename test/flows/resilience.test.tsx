@@ -4,9 +4,10 @@ import { loadAsync } from 'expo-font';
 import { bundledContent } from '@/data/bundled-content';
 import * as statistics from '@/domain/statistics';
 
-import { openTab, pressButton } from '../interactions';
+import { openTab, pressButton, pressElement } from '../interactions';
+import { chooseComment } from '../quiz-steps';
 import { renderApp } from '../render-app';
-import { passReview } from '../review-steps';
+import { getDiffRow, passReview } from '../review-steps';
 import { createSeededDatabase } from '../seed';
 import { createEmptyDatabase, type TestDatabase } from '../test-database';
 
@@ -106,6 +107,49 @@ it('reports a preference that could not be saved', async () => {
   await pressButton('Larger diff text');
 
   expect(screen.getByRole('alert')).toHaveAccessibleName(/^Couldn’t save that/);
+});
+
+it('reports a bookmark that could not be saved', async () => {
+  const { database } = await renderApp();
+  await pressButton('Start review');
+  await pressButton('Approve');
+  await pressButton('Explanation');
+  database.failingSql = /SET bookmarked/;
+
+  await pressButton('Bookmark');
+
+  expect(screen.getByRole('alert')).toHaveAccessibleName(/^Couldn’t save the bookmark/);
+});
+
+it('reports a quiz answer that could not be saved', async () => {
+  const { database } = await renderApp();
+  await pressButton('Wording quiz');
+  database.failingSql = /INTO wording_attempt/;
+
+  await chooseComment('good');
+
+  expect(screen.getByRole('alert')).toHaveAccessibleName(/^Couldn’t save that answer/);
+});
+
+describe('while a submission is being saved', () => {
+  beforeEach(async () => {
+    const { database } = await renderApp();
+    await pressButton('Start review');
+    jest.spyOn(database, 'runAsync').mockReturnValue(new Promise(() => {}));
+    await pressButton('Approve');
+  });
+
+  it('does not offer to discard the attempt', async () => {
+    await pressButton('Close');
+
+    expect(screen.queryByText('Leave this review?')).toBeNull();
+  });
+
+  it('opens no category sheet', async () => {
+    await pressElement(getDiffRow('L7'));
+
+    expect(screen.queryByText(/What’s wrong on line/)).toBeNull();
+  });
 });
 
 describe('when every problem is corrupt', () => {

@@ -84,6 +84,15 @@ describe('after a passed review', () => {
     expect(getButton('Submit flags')).toBeDisabled();
   });
 
+  it('returns to the guide after leaving a review that was started from it', async () => {
+    await pressButton('Guide: SQL injection');
+    await pressButton('Continue this topic');
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(screen.getByRole('heading', { name: 'SQL injection' })).toBeOnTheScreen();
+  });
+
   it('removes the finished screens from the stack on Next problem', async () => {
     await pressButton('Explanation');
     await pressButton('Next problem');

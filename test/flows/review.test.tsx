@@ -102,6 +102,13 @@ describe('a review with 30 flags', () => {
     expect(screen.queryByText(/What’s wrong on line/)).toBeNull();
   });
 
+  it('still removes a flag', async () => {
+    await pressElement(getDiffRow('L30'));
+    await pressButton('Remove flag');
+
+    expect(getButton('Submit flags, 29')).toBeOnTheScreen();
+  });
+
   it('still changes an existing flag', async () => {
     await addFlag({ lineId: 'L30', category: 'design' });
 

@@ -52,10 +52,15 @@ describe('when an attempted problem is removed from the content', () => {
     dependencies: { rawContent: { ...bundledContent, problems } },
   };
 
-  it('leaves it out of the totals and weak spots', async () => {
+  it('leaves it out of the totals', async () => {
     await renderApp(options);
 
     expect(screen.getByText('0 of 63')).toBeOnTheScreen();
+  });
+
+  it('leaves it out of the weak spots', async () => {
+    await renderApp(options);
+
     expect(getButton('Weak spots only')).toBeDisabled();
   });
 

@@ -105,3 +105,24 @@ it('explains that the release has no store', async () => {
   expect(screen.getByRole('alert')).toHaveAccessibleName(/^The store isn’t available/);
   expect(getButton('Not available, Advanced pack')).toBeDisabled();
 });
+
+it('offers a restore instead of a second purchase when the first could not be stored', async () => {
+  const { database } = await renderApp();
+  await openStore();
+  database.failingSql = /INTO entitlement/;
+
+  await pressButton(BUY_ADVANCED_PACK);
+
+  expect(getButton('Already bought · Restore, Advanced pack')).toBeEnabled();
+});
+
+it('says when the prices fail to load', async () => {
+  const getProducts = () => Promise.reject(new Error('timeout'));
+  await renderApp({
+    dependencies: { createBilling: () => ({ ...unavailableBilling, getProducts }) },
+  });
+
+  await openStore();
+
+  expect(screen.getByRole('alert')).toHaveAccessibleName(/^Couldn’t load the prices/);
+});

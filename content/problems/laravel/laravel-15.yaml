@@ -3,9 +3,9 @@ frameworkArea: Eloquent
 topic: sql-injection
 title: Rank suppliers by lead time
 description: >-
-  Buyers can now rank our 300 suppliers by lead time, with those that have not quoted one at the
-  end, and hide any with too little stock. `SupplierRequest` checks the buyer's role and requires
-  `units` as a positive integer and `sort` as `fastest` or `slowest`.
+  Buyers can now rank our 300 suppliers by lead time, with those that have not quoted one (null
+  days) at the end, and hide any with too little stock. `SupplierRequest` checks the buyer's role
+  and requires `units` as a positive integer and `sort` as `fastest` or `slowest`.
 verdictSummary: >-
   No request text reaches the three raw clauses. The unit count is bound, the direction is one of
   two literals, and the rest is fixed SQL.

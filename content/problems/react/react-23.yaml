@@ -13,7 +13,6 @@ verdictSummary: >-
   keystroke renders up to 1,000 rows, and unused polling code is left in a comment.
 files:
   - path: src/chat/ChatProvider.tsx
-    contextLineCount: 3
     diff: |
       @@
        import { createContext, type ReactNode } from 'react';
@@ -32,17 +31,14 @@ files:
          room,
          children,
        }: Props) {
-         const [draft, setDraft] = useDraft(room.id);
-
-         return (
-      -    <ChatContext value={{ draft, setDraft }}>
-      +    <ChatContext value={{ room, draft, setDraft }}>
-             {children}
-           </ChatContext>
-         );
+      =  const [draft, setDraft] = useDraft(room.id);
+      =
+      =  return (
+      =    <ChatContext value={{ room, draft, setDraft }}>
+      =      {children}
+      =    </ChatContext>
+      =  );
        }
-
-       export type { Props as ChatProviderProps };
   - path: src/chat/MessageList.tsx
     contextLineCount: 1
     diff: |
@@ -201,9 +197,7 @@ issues:
              createContext<Chat>(EMPTY_CHAT);
           +export const HostIdContext = createContext('');
           @@
-          -    <ChatContext value={{ room, draft, setDraft }}>
           -      {children}
-          +    <ChatContext value={{ draft, setDraft }}>
           +      <HostIdContext value={room.hostId}>
           +        {children}
           +      </HostIdContext>

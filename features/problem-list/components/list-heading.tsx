@@ -27,5 +27,5 @@ export function ListHeading({ title, countLabel, children }: ListHeadingProps): 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 4 },
+  heading: { gap: 4, marginBottom: 4 },
 });

@@ -21,7 +21,7 @@ export function StoreSheet(): ReactNode {
       </View>
       <ProductCard
         productId="advanced_pack"
-        description={`${store.paidProblemCount} pull requests that mix several categories`}
+        description={`${store.paidProblemCount} problems that mix categories`}
         icon="mortar-board"
         isFeatured
         store={store}

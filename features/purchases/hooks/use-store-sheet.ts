@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Indicator } from '@/constants/indicators';
+import { createErrorIndicator, type Indicator } from '@/constants/indicators';
 import { getPurchaseMessage } from '@/data/purchases/purchase-messages';
 import type { Catalog, PurchaseResult, PurchaseStatus } from '@/data/purchases/purchase-service';
 import { isPaidProblem, type ProductId } from '@/domain/products';
 import { useContent } from '@/providers/content-context';
 import { usePurchases, type StoreRequest } from '@/providers/purchases-provider';
 import { useShowToast } from '@/providers/toast-provider';
+
+const CATALOG_ERROR = createErrorIndicator('Couldn’t load the prices. Try again in a moment.');
 
 /** These stay in the sheet as a notice. The other statuses are shown as a toast. */
 const NOTICE_STATUSES: PurchaseStatus[] = [
@@ -22,7 +24,7 @@ function getNotice(result: PurchaseResult): Indicator | null {
 
 function getCatalogNotice(catalog: Catalog | null): Indicator | null {
   if (!catalog || catalog.status === 'loaded') return null;
-  return getNotice({ status: catalog.status, grantedProductIds: [] });
+  return getNotice({ status: catalog.status, grantedProductIds: [] }) ?? CATALOG_ERROR;
 }
 
 export interface StoreSheetState {
@@ -46,11 +48,15 @@ export function useStoreSheet(): StoreSheetState {
 
   useEffect(() => {
     isOpenRef.current = true;
-    void loadCatalog().then(setCatalog);
     return () => {
       isOpenRef.current = false;
     };
-  }, [loadCatalog]);
+  }, []);
+
+  // Reloads after each result: a purchase that was charged but not stored then shows as owned.
+  useEffect(() => {
+    void loadCatalog().then(setCatalog);
+  }, [loadCatalog, lastResult]);
 
   function reportResult(result: PurchaseResult): void {
     setLastResult(result);

@@ -26,7 +26,7 @@ export function CategorySheet({
     close();
   }
 
-  function removeCategory(): void {
+  function removeFlag(): void {
     onRemove();
     AccessibilityInfo.announceForAccessibility(`Flag removed from line ${lineNumber}`);
     close();
@@ -51,7 +51,7 @@ export function CategorySheet({
           label="Remove flag"
           variant="destructive"
           leadingIcon="trash"
-          onPress={removeCategory}
+          onPress={removeFlag}
         />
       ) : (
         <SheetButton label="Cancel" variant="secondary" onPress={() => close()} />

@@ -36,7 +36,8 @@ export function useFlags(): FlagsState {
         return;
       }
       const { lineId } = line;
-      setSelectedLineId(lineId);
+      // Of two quick taps, the first one opens its sheet.
+      setSelectedLineId((currentLineId) => currentLineId ?? lineId);
       openSheet({
         name: 'category',
         onClose: () => setSelectedLineId(null),

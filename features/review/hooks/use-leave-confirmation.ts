@@ -8,9 +8,10 @@ export interface LeaveConfirmation {
 
 /**
  * Holds back Close, the back gesture and Android back until the learner confirms.
+ * While `isSaving`, they are ignored, because the attempt can no longer be discarded.
  * Returns null while nothing waits for confirmation.
  */
-export function useLeaveConfirmation(): LeaveConfirmation | null {
+export function useLeaveConfirmation(isSaving: boolean): LeaveConfirmation | null {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
@@ -18,7 +19,7 @@ export function useLeaveConfirmation(): LeaveConfirmation | null {
     const isSubmission = action.type === 'REPLACE';
     if (isSubmission) {
       navigation.dispatch(action);
-    } else {
+    } else if (!isSaving) {
       setPendingAction(action);
     }
   });

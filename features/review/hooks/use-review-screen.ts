@@ -30,7 +30,7 @@ export function useReviewScreen({ problemId, sequence }: ReviewParams): ReviewSc
     flagCount: flags.length,
     selectedLineId,
     submissionStatus: status,
-    leaveConfirmation: useLeaveConfirmation(),
+    leaveConfirmation: useLeaveConfirmation(status === 'saving'),
     editFlag,
     submitReview: () => void submitFlags(flags),
   };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CloseButton } from '@/components/layout/close-button';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
 import { StackScreen } from '@/components/layout/stack-screen';
+import { TouchBlocker } from '@/components/layout/touch-blocker';
 import type { RouteProps } from '@/constants/routes';
 
 import { LeaveDialog } from '../components/leave-dialog';
@@ -29,15 +30,17 @@ export function ReviewScreen({ route }: RouteProps<'Review'>): ReactNode {
         />
       }
     >
-      <ScreenScrollView isEdgeToEdge>
-        <PullRequestHeader problem={problem} />
-        <PullRequestFiles
-          files={problem.files}
-          markers={review.markers}
-          selectedLineId={review.selectedLineId}
-          onPressLine={review.editFlag}
-        />
-      </ScreenScrollView>
+      <TouchBlocker isBlocking={review.submissionStatus === 'saving'}>
+        <ScreenScrollView isEdgeToEdge>
+          <PullRequestHeader problem={problem} />
+          <PullRequestFiles
+            files={problem.files}
+            markers={review.markers}
+            selectedLineId={review.selectedLineId}
+            onPressLine={review.editFlag}
+          />
+        </ScreenScrollView>
+      </TouchBlocker>
       {leaveConfirmation && <LeaveDialog flagCount={flagCount} {...leaveConfirmation} />}
     </StackScreen>
   );
