@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { sync as findExecutable } from 'which';
 
-const PORT = 4173;
-const BASE_URL = `http://127.0.0.1:${PORT}`;
+import { DEV_SERVER_PORT, PREVIEW_PORT } from './e2e/support/ports';
 
 export default defineConfig({
   fullyParallel: true,
@@ -11,7 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: BASE_URL,
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
@@ -22,9 +21,17 @@ export default defineConfig({
       args: ['--font-render-hinting=none'],
     },
   },
-  webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --quiet`, url: BASE_URL },
+  webServer: [
+    {
+      command: `sirv dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
+      port: PREVIEW_PORT,
+    },
+    { command: `npm run dev -- --localhost --port ${DEV_SERVER_PORT}`, port: DEV_SERVER_PORT },
+  ],
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'dev-server', testDir: 'e2e/dev-server' },
+    // Runs second, so that Metro does not compete with it for the CPU.
+    { name: 'flows', testDir: 'e2e/flows', dependencies: ['dev-server'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     { name: 'benchmark', testDir: 'e2e/benchmark', timeout: 900_000 },
   ],

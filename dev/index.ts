@@ -1,3 +1,4 @@
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createElement, lazy, Suspense, type ComponentType } from 'react';
 import { Linking, Platform } from 'react-native';
@@ -5,11 +6,11 @@ import { Linking, Platform } from 'react-native';
 import { parseDevOptions } from './dev-options';
 
 async function loadDevApp(): Promise<{ default: ComponentType }> {
-  // In the browser, Skia can be imported only after CanvasKit has loaded.
+  // In the browser, Skia can be imported only after CanvasKit has loaded. The imports are
+  // dynamic so that Metro, which bundles them lazily, never resolves CanvasKit for a phone.
   if (Platform.OS === 'web') {
     const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
-    const { default: wasmUrl } = await import('canvaskit-wasm/bin/full/canvaskit.wasm');
-    await LoadSkiaWeb({ locateFile: () => wasmUrl });
+    await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   }
   const initialOptions = parseDevOptions(await Linking.getInitialURL());
   const { DevApp } = await import('./dev-app');

@@ -2,7 +2,7 @@ import type { Preferences } from '@/domain/preferences';
 
 import type { Database } from './database';
 
-export interface Settings {
+interface Settings {
   deviceKey: string;
   preferences: Preferences;
 }

@@ -12,7 +12,9 @@ const lineSelectorSchema = z.union([
 const patchSchema = z.strictObject({ path: z.string().min(1), diff: z.string().min(1) });
 
 const fileSchema = patchSchema.extend({
-  contextLineCount: z.union([z.int().min(1), z.literal('all')]).default(3),
+  contextLineCount: z
+    .union([z.int().min(1), z.literal('all')], 'expected a positive integer or "all"')
+    .default(3),
 });
 
 const issueSchema = z.strictObject({

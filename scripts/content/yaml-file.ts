@@ -19,7 +19,8 @@ function parseYaml<Definition>(bytes: Buffer, schema: z.ZodType<Definition>): De
 
   const document = parseDocument(bytes.toString('utf8'));
   const [syntaxError] = document.errors;
-  if (syntaxError) throw new AuthoringError(syntaxError.message);
+  // The message continues with an excerpt of the file, after the cause and its position.
+  if (syntaxError) throw new AuthoringError(syntaxError.message.split(':\n')[0]);
 
   const result = schema.safeParse(document.toJS(), { reportInput: true });
   if (!result.success) {
