@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-
-import { TouchBlocker } from './touch-blocker';
+import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -22,5 +21,15 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
     }, []),
   );
 
-  return <TouchBlocker isBlocking={!isInteractive}>{children}</TouchBlocker>;
+  return (
+    // Without collapsable={false}, Fabric would flatten this view and move its children each time.
+    <View collapsable={false} style={[styles.container, !isInteractive && styles.inert]}>
+      {children}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+});

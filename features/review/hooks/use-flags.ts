@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type RefObject } from 'react';
 
 import type { LinePressHandler } from '@/components/code/diff-cell-props';
 import type { Indicator } from '@/constants/indicators';
@@ -21,7 +21,7 @@ interface FlagsState {
   editFlag: LinePressHandler;
 }
 
-export function useFlags(): FlagsState {
+export function useFlags(isSubmittedRef: RefObject<boolean>): FlagsState {
   const [flags, setFlags] = useState<Flag[]>([]);
   const [selectedLineId, setSelectedLineId] = useState<string | null>(null);
   const openSheet = useOpenSheet();
@@ -31,6 +31,7 @@ export function useFlags(): FlagsState {
   // Depends on isAtLimit and not on flags, so that setting a flag re-renders one diff row.
   const editFlag = useCallback<LinePressHandler>(
     (line, marker) => {
+      if (isSubmittedRef.current) return;
       if (isAtLimit && !marker) {
         showToast(FLAG_LIMIT_TOAST);
         return;
@@ -52,7 +53,7 @@ export function useFlags(): FlagsState {
         },
       });
     },
-    [isAtLimit, openSheet, showToast],
+    [isAtLimit, isSubmittedRef, openSheet, showToast],
   );
 
   return { flags, selectedLineId, editFlag };

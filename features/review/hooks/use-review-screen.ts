@@ -21,8 +21,8 @@ interface ReviewScreenState {
 
 export function useReviewScreen({ problemId, sequence }: ReviewParams): ReviewScreenState {
   const problem = useProblem(problemId);
-  const { flags, selectedLineId, editFlag } = useFlags();
-  const { status, submitFlags } = useSubmission(problem, sequence);
+  const { status, isSubmittedRef, submitFlags } = useSubmission(problem, sequence);
+  const { flags, selectedLineId, editFlag } = useFlags(isSubmittedRef);
 
   return {
     problem,

@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useRef, useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 
 import type { Problem } from '@/domain/content-schema';
 import type { Flag } from '@/domain/flags';
@@ -12,6 +12,8 @@ export type SubmissionStatus = 'editing' | 'saving' | 'failed';
 
 interface SubmissionState {
   status: SubmissionStatus;
+  /** True from the submitting tap onwards, before React has rendered the `saving` status. */
+  isSubmittedRef: RefObject<boolean>;
   /** Stores the attempt and replaces the review with its result. No flags is an approval. */
   submitFlags: (flags: Flag[]) => Promise<void>;
 }
@@ -40,5 +42,5 @@ export function useSubmission(problem: Problem, sequence: ProblemSequence): Subm
     navigation.replace('Result', { problemId: problem.id, sequence, flags });
   }
 
-  return { status, submitFlags };
+  return { status, isSubmittedRef, submitFlags };
 }

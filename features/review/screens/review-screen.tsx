@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { CloseButton } from '@/components/layout/close-button';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
 import { StackScreen } from '@/components/layout/stack-screen';
-import { TouchBlocker } from '@/components/layout/touch-blocker';
 import type { RouteProps } from '@/constants/routes';
 
 import { LeaveDialog } from '../components/leave-dialog';
@@ -30,17 +29,16 @@ export function ReviewScreen({ route }: RouteProps<'Review'>): ReactNode {
         />
       }
     >
-      <TouchBlocker isBlocking={review.submissionStatus === 'saving'}>
-        <ScreenScrollView isEdgeToEdge>
-          <PullRequestHeader problem={problem} />
-          <PullRequestFiles
-            files={problem.files}
-            markers={review.markers}
-            selectedLineId={review.selectedLineId}
-            onPressLine={review.editFlag}
-          />
-        </ScreenScrollView>
-      </TouchBlocker>
+      <ScreenScrollView isEdgeToEdge>
+        <PullRequestHeader problem={problem} />
+        <PullRequestFiles
+          files={problem.files}
+          markers={review.markers}
+          selectedLineId={review.selectedLineId}
+          onPressLine={review.editFlag}
+        />
+      </ScreenScrollView>
+
       {leaveConfirmation && <LeaveDialog flagCount={flagCount} {...leaveConfirmation} />}
     </StackScreen>
   );

@@ -43,7 +43,7 @@ const POINT_RULES = [
 ];
 
 const PASS_RULES = [
-  `Find every issue, and score at least ${PASS_PERCENTAGE}%: 2 of 2, 3 of 4, 5 of 6 or 6 of 8.`,
+  `Find every issue, and score at least ${PASS_PERCENTAGE}%: 2/2, 3/4, 5/6 or 6/8.`,
   'When a pull request has no issue, approve it. Any flag fails it.',
 ];
 

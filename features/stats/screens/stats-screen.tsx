@@ -17,48 +17,46 @@ import { RadarChart } from '../components/radar-chart';
 import { StatTile } from '../components/stat-tile';
 import { useStatsScreen } from '../hooks/use-stats-screen';
 
-export function StatsScreen(): ReactNode {
+function StatsContent(): ReactNode {
   const stats = useStatsScreen();
   const wordingTile = (
     <StatTile label="Wording quiz accuracy" ratio={stats.wordingAccuracy} format="percentage" />
   );
 
+  if (!stats.hasAttempts) {
+    return (
+      <ScreenScrollView>
+        <EmptyChartCard accuracies={stats.categoryAccuracies} />
+        {stats.wordingAccuracy.total > 0 && <View>{wordingTile}</View>}
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <ScreenScrollView>
+      <FeaturedCard label="Accuracy by category">
+        <RadarChart accuracies={stats.categoryAccuracies} />
+      </FeaturedCard>
+      <Columns minColumnWidth={96}>
+        <StatTile label="Clean PRs approved" ratio={stats.approvalAccuracy} format="fraction" />
+        <StatTile label="Flags that were real" ratio={stats.flagPrecision} format="percentage" />
+        {wordingTile}
+      </Columns>
+      <MostMissedSection tags={stats.mostMissedTags} />
+      {FRAMEWORKS.map((framework) => (
+        <Section key={framework} title={`Solved · ${FRAMEWORK_LABELS[framework]}`}>
+          <LevelList framework={framework} />
+        </Section>
+      ))}
+    </ScreenScrollView>
+  );
+}
+
+export function StatsScreen(): ReactNode {
   return (
     <TabScreen title="Stats">
-      {stats.hasAttempts ? (
-        <ScreenScrollView>
-          <FeaturedCard label="Accuracy by category">
-            <RadarChart accuracies={stats.categoryAccuracies} />
-          </FeaturedCard>
-          <Deferred>
-            <Columns minColumnWidth={96}>
-              <StatTile
-                label="Clean PRs approved"
-                ratio={stats.approvalAccuracy}
-                format="fraction"
-              />
-              <StatTile
-                label="Flags that were real"
-                ratio={stats.flagPrecision}
-                format="percentage"
-              />
-              {wordingTile}
-            </Columns>
-
-            <MostMissedSection tags={stats.mostMissedTags} />
-            {FRAMEWORKS.map((framework) => (
-              <Section key={framework} title={`Solved · ${FRAMEWORK_LABELS[framework]}`}>
-                <LevelList framework={framework} />
-              </Section>
-            ))}
-          </Deferred>
-        </ScreenScrollView>
-      ) : (
-        <ScreenScrollView>
-          <EmptyChartCard accuracies={stats.categoryAccuracies} />
-          {stats.wordingAccuracy.total > 0 && <View>{wordingTile}</View>}
-        </ScreenScrollView>
-      )}
+      <Deferred>
+        <StatsContent />
+      </Deferred>
     </TabScreen>
   );
 }
