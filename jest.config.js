@@ -44,7 +44,7 @@ function createPhoneProject(platform) {
     testPathIgnorePatterns: [
       '/node_modules/',
       '<rootDir>/test/reproductions/',
-      `.${otherPlatform}.test`,
+      `\\.${otherPlatform}\\.test\\.tsx$`,
     ],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -58,7 +58,10 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a worker also transforms React Native's lazily required modules.
+  testTimeout: 120_000,
+  // Skia's test environment never releases CanvasKit, so a worker grows with each test file.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('node', 'ios', ['<rootDir>/**/*.test.ts']),
     createProject('jsdom', 'ios', ['<rootDir>/test/reproductions/**/*.test.tsx'], {
