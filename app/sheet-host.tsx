@@ -29,7 +29,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
 
   function removeSheet(): void {
     setOpenRequest(null);
-    if (openRequest?.name === 'category') openRequest.onClose();
+    openRequest?.onClose?.();
   }
 
   return (

@@ -29,12 +29,16 @@ export function getSequenceProblems(problems: Problem[], sequence: ProblemSequen
   return sequence.problemIds.flatMap((problemId) => problemById.get(problemId) ?? []);
 }
 
+export function getFrameworkProblems(problems: Problem[], framework: Framework): Problem[] {
+  return problems.filter((problem) => problem.framework === framework);
+}
+
 export function getLevelProblems(
   problems: Problem[],
   framework: Framework,
   level: Level,
 ): Problem[] {
-  return problems.filter((problem) => problem.framework === framework && problem.level === level);
+  return getFrameworkProblems(problems, framework).filter((problem) => problem.level === level);
 }
 
 /** Returns the problems of a topic in both frameworks, easiest level first. */

@@ -27,6 +27,11 @@ export interface AttemptResult {
   falseFlags: Flag[];
 }
 
+/** A clean problem has no issue, so approval is its correct answer. */
+export function isCleanProblem(problem: Problem): boolean {
+  return problem.issues.length === 0;
+}
+
 /** Returns the lowest whole score that reaches PASS_PERCENTAGE of `maxScore`. */
 export function getPassingScore(maxScore: number): number {
   return Math.ceil((maxScore * PASS_PERCENTAGE) / 100);
@@ -43,14 +48,15 @@ function scoreIssue(issue: Issue, flags: Flag[]): IssueResult {
 }
 
 /** Scores a submission. An empty `flags` array is an approval. */
-export function scoreAttempt({ issues }: Problem, flags: Flag[]): AttemptResult {
+export function scoreAttempt(problem: Problem, flags: Flag[]): AttemptResult {
+  const { issues } = problem;
   const approved = flags.length === 0;
   const issueResults = issues.map((issue) => scoreIssue(issue, flags));
   const issueLineIds = issues.flatMap((issue) => issue.lineIds);
   const falseFlags = flags.filter((flag) => !issueLineIds.includes(flag.lineId));
   const details = { approved, issueResults, falseFlags };
 
-  if (issues.length === 0) {
+  if (isCleanProblem(problem)) {
     const score = approved ? APPROVAL_POINTS : 0;
     return { score, maxScore: APPROVAL_POINTS, passed: approved, ...details };
   }

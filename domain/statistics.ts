@@ -1,6 +1,7 @@
 import type { Problem, WordingItem } from './content-schema';
 import { indexProblemsById, type AttemptedProblem } from './problem-selection';
 import type { IssueMissCount, WordingItemHistory } from './progress';
+import { isCleanProblem } from './scoring';
 import type { Category } from './taxonomy';
 
 const MOST_MISSED_TAG_COUNT = 3;
@@ -37,7 +38,7 @@ export function getCategoryAccuracy(attempts: AttemptedProblem[], category: Cate
 
 /** Counts the attempted problems without issues whose last attempt was an approval. */
 export function getApprovalAccuracy(attempts: AttemptedProblem[]): Ratio {
-  const cleanAttempts = attempts.filter(({ problem }) => problem.issues.length === 0);
+  const cleanAttempts = attempts.filter(({ problem }) => isCleanProblem(problem));
   const approvals = cleanAttempts.filter(({ lastAttempt }) => lastAttempt.flagCount === 0);
   return { count: approvals.length, total: cleanAttempts.length };
 }

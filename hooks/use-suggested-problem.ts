@@ -1,5 +1,10 @@
 import type { Problem } from '@/domain/content-schema';
-import { createSequence, findSuggestedProblem, getLevelProblems } from '@/domain/problem-selection';
+import {
+  createSequence,
+  findSuggestedProblem,
+  getFrameworkProblems,
+  getLevelProblems,
+} from '@/domain/problem-selection';
 import { useContent } from '@/providers/content-context';
 import { usePreferences } from '@/providers/preferences-provider';
 import { useProgress } from '@/providers/progress-provider';
@@ -20,7 +25,7 @@ export function useSuggestedProblem(): Suggestion | null {
   const progress = useProgress();
   const openProblem = useOpenProblem();
 
-  const frameworkProblems = problems.filter((problem) => problem.framework === framework);
+  const frameworkProblems = getFrameworkProblems(problems, framework);
   const problem = findSuggestedProblem(frameworkProblems, progress, ownedProductIds);
   if (!problem) return null;
 

@@ -12,10 +12,12 @@ export interface CategorySheetParams {
   onRemove: () => void;
 }
 
-export type SheetRequest =
-  | { name: 'category'; params: CategorySheetParams; onClose: () => void }
+type SheetDestination =
+  | { name: 'category'; params: CategorySheetParams }
   | { name: 'glossary'; term: GlossaryTerm }
   | { name: 'store' };
+
+export type SheetRequest = SheetDestination & { onClose?: () => void };
 
 type OpenSheet = (request: SheetRequest) => void;
 

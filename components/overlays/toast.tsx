@@ -8,7 +8,7 @@ import { useVisibleToast } from '@/providers/toast-provider';
 
 import { Notice } from '../ui/notice';
 
-/** Appears at the top, where it covers no footer button or sheet. Touches pass through it. */
+/** Appears at the top, away from the buttons of a footer or sheet. Touches pass through it. */
 export function Toast(): ReactNode {
   const styles = useStyles();
   const toast = useVisibleToast();

@@ -1,6 +1,7 @@
 import type { Problem } from '@/domain/content-schema';
 import { getProblemLines } from '@/domain/diff';
-import { getLevelProblems } from '@/domain/problem-selection';
+import { getFrameworkProblems, getLevelProblems } from '@/domain/problem-selection';
+import { isCleanProblem } from '@/domain/scoring';
 import { FRAMEWORKS, LEVELS } from '@/domain/taxonomy';
 import { FRAMEWORK_AREAS } from '@/scripts/content/curriculum';
 
@@ -8,12 +9,8 @@ import { content } from '../real-content';
 
 const { problems, topics, glossary } = content;
 
-function isClean(problem: Problem) {
-  return problem.issues.length === 0;
-}
-
 describe.each(FRAMEWORKS)('%s', (framework) => {
-  const frameworkProblems = problems.filter((problem) => problem.framework === framework);
+  const frameworkProblems = getFrameworkProblems(problems, framework);
 
   it('has 12 beginner, 10 intermediate and 10 advanced problems', () => {
     expect(LEVELS.map((level) => getLevelProblems(problems, framework, level).length)).toEqual([
@@ -22,7 +19,7 @@ describe.each(FRAMEWORKS)('%s', (framework) => {
   });
 
   it('has 6 problems whose correct answer is approval', () => {
-    expect(frameworkProblems.filter(isClean)).toHaveLength(6);
+    expect(frameworkProblems.filter(isCleanProblem)).toHaveLength(6);
   });
 
   it('covers every area', () => {
@@ -33,9 +30,9 @@ describe.each(FRAMEWORKS)('%s', (framework) => {
 
   it('has clean and flawed problems in the same free topics, so that a topic reveals no verdict', () => {
     const freeProblems = frameworkProblems.filter((problem) => problem.level !== 'advanced');
-    const cleanTopics = freeProblems.filter(isClean).map((problem) => problem.topic);
+    const cleanTopics = freeProblems.filter(isCleanProblem).map((problem) => problem.topic);
     const flawedTopics = freeProblems
-      .filter((problem) => !isClean(problem))
+      .filter((problem) => !isCleanProblem(problem))
       .map((problem) => problem.topic);
 
     expect(new Set(cleanTopics)).toEqual(new Set(flawedTopics));
@@ -50,7 +47,7 @@ describe.each(['beginner', 'intermediate'])('clean %s problems', (level) => {
     ['file count', (problem) => problem.files.length],
     ['description length', (problem) => problem.description.length],
   ])('stay within the %s of the flawed ones', (_, getSize) => {
-    const flawedSizes = levelProblems.filter((problem) => !isClean(problem)).map(getSize);
+    const flawedSizes = levelProblems.filter((problem) => !isCleanProblem(problem)).map(getSize);
 
     const outliers = levelProblems.filter(
       (problem) =>

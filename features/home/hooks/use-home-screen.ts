@@ -1,4 +1,4 @@
-import { getMissedProblems } from '@/domain/problem-selection';
+import { getFrameworkProblems, getMissedProblems } from '@/domain/problem-selection';
 import { isProblemLocked } from '@/domain/products';
 import { countPassed, getProblemStates } from '@/domain/progress';
 import type { Framework } from '@/domain/taxonomy';
@@ -30,7 +30,7 @@ export function useHomeScreen(): HomeScreenState {
   const { ownedProductIds } = usePurchases();
   const { preferences, updatePreferences } = usePreferences();
   const navigation = useStackNavigation();
-  const frameworkProblems = problems.filter(({ framework }) => framework === preferences.framework);
+  const frameworkProblems = getFrameworkProblems(problems, preferences.framework);
   const lockedProblems = frameworkProblems.filter((problem) =>
     isProblemLocked(problem, ownedProductIds),
   );

@@ -10,10 +10,32 @@ import { Prose } from '@/components/ui/prose';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import type { Indicator } from '@/constants/indicators';
 import { FRAMEWORK_LABELS } from '@/constants/labels';
 import { SPACING } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-import type { Topic } from '@/domain/content-schema';
+import type { Topic, TopicExample } from '@/domain/content-schema';
+
+const FLAWED_HEADING: Indicator = { label: 'Flag this', icon: 'x-circle-fill', tint: 'danger' };
+const CORRECT_HEADING: Indicator = {
+  label: 'Approve this',
+  icon: 'check-circle-fill',
+  tint: 'success',
+};
+
+interface ExampleSectionProps {
+  heading: Indicator;
+  example: TopicExample;
+}
+
+function ExampleSection({ heading, example }: ExampleSectionProps): ReactNode {
+  return (
+    <CardSection>
+      <IconText {...heading} label={`${heading.label}: ${example.caption}`} isEmphasized />
+      <CodeSnippet lines={example.lines} />
+    </CardSection>
+  );
+}
 
 export function TopicGuide({ topic }: { topic: Topic }): ReactNode {
   return (
@@ -33,24 +55,8 @@ export function TopicGuide({ topic }: { topic: Topic }): ReactNode {
       {topic.examplePairs.map(({ framework, flawed, correct }) => (
         <Section key={framework} title={`In ${FRAMEWORK_LABELS[framework]}`}>
           <RowGroup>
-            <CardSection>
-              <IconText
-                label={`Flag this: ${flawed.caption}`}
-                icon="x-circle-fill"
-                tint="danger"
-                isEmphasized
-              />
-              <CodeSnippet lines={flawed.lines} />
-            </CardSection>
-            <CardSection>
-              <IconText
-                label={`Approve this: ${correct.caption}`}
-                icon="check-circle-fill"
-                tint="success"
-                isEmphasized
-              />
-              <CodeSnippet lines={correct.lines} />
-            </CardSection>
+            <ExampleSection heading={FLAWED_HEADING} example={flawed} />
+            <ExampleSection heading={CORRECT_HEADING} example={correct} />
           </RowGroup>
         </Section>
       ))}

@@ -5,6 +5,7 @@ import { StackScreen } from '@/components/layout/stack-screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { RouteProps } from '@/constants/routes';
+import { isCleanProblem } from '@/domain/scoring';
 
 import { BookmarkButton } from '../components/bookmark-button';
 import { FalseFlagSection } from '../components/false-flag-section';
@@ -16,7 +17,6 @@ import { useAttemptResult } from '../hooks/use-attempt-result';
 
 export function ExplanationScreen({ route }: RouteProps<'Explanation'>): ReactNode {
   const { problem, result, openNextProblem } = useAttemptResult(route.params);
-  const issueCount = problem.issues.length;
 
   return (
     <StackScreen
@@ -25,7 +25,7 @@ export function ExplanationScreen({ route }: RouteProps<'Explanation'>): ReactNo
       footer={<Button label="Next problem" onPress={openNextProblem} />}
     >
       <ScreenScrollView>
-        {issueCount === 0 && (
+        {isCleanProblem(problem) && (
           <Text variant="title" role="heading">
             {problem.title}
           </Text>
@@ -36,7 +36,7 @@ export function ExplanationScreen({ route }: RouteProps<'Explanation'>): ReactNo
             key={issueResult.issue.issueId}
             issueResult={issueResult}
             issueNumber={index + 1}
-            issueCount={issueCount}
+            issueCount={problem.issues.length}
           />
         ))}
         <FalseFlagSection problem={problem} result={result} />

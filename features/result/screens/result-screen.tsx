@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScoreSummary } from '@/components/ui/score-summary';
 import type { RouteProps } from '@/constants/routes';
+import { isCleanProblem } from '@/domain/scoring';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 
 import { FalseFlagSection } from '../components/false-flag-section';
@@ -54,7 +55,7 @@ export function ResultScreen({ route: { params } }: RouteProps<'Result'>): React
         <VerdictSection problem={problem} result={result} />
         <IssueSection problem={problem} result={result} />
         <FalseFlagSection problem={problem} result={result} />
-        {problem.issues.length === 0 && <SafeLineSection problem={problem} result={result} />}
+        {isCleanProblem(problem) && <SafeLineSection problem={problem} result={result} />}
         <ResultLinks params={params} topicId={problem.topic} />
       </ScreenScrollView>
     </StackScreen>
