@@ -38,6 +38,7 @@ async function openDatabase(
   }
 
   const database = await openDevDatabase();
+  await database.execAsync(`PRAGMA query_only = ${scenario === 'readOnlyDatabase'}`);
   if (sample) {
     const runTransaction = createTransactionRunner(database);
     await migrateDatabase(runTransaction);

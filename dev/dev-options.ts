@@ -15,6 +15,7 @@ export const SCENARIOS = [
   'corruptContent',
   'unreadableDatabase',
   'newerDatabase',
+  'readOnlyDatabase',
   'renderError',
 ] as const;
 

@@ -1,4 +1,4 @@
-import type { Flag } from '@/domain/flags';
+import { MAX_FLAG_COUNT, type Flag } from '@/domain/flags';
 import { getProblem } from '@/test/real-content';
 
 import type { Scenario } from '../support/scenario';
@@ -22,7 +22,7 @@ export const flaggedReview: Scenario = {
     await inspectState('review');
     await app.addFlags(flags);
     await inspectState('review-flagged');
-    await app.getDiffRow(flags[0]!.lineId).tap({ position: { x: 40, y: 10 } });
+    await app.tapDiffRow(flags[0]!.lineId);
     await inspectState('category-sheet');
     await app.dismissSheet();
     await app.tapButton('Close');
@@ -84,4 +84,37 @@ const approvedFlawedReview: Scenario = {
   },
 };
 
-export const reviewScenarios = [flaggedReview, cleanReview, approvedFlawedReview];
+const failedSave: Scenario = {
+  name: 'a review that cannot be saved',
+  options: { scenario: 'readOnlyDatabase' },
+  async run(app, inspectState) {
+    await app.tapButton('Start review');
+    await app.tapDiffRow('L4');
+    await inspectState('category-sheet-unflagged');
+    await app.tapButton('Bug');
+    await app.tapButton('Submit flags');
+    await app.getText('Couldn’t save your review').waitFor();
+    await inspectState('review-save-failed');
+  },
+};
+
+const flagLimit: Scenario = {
+  name: 'a review at the flag limit',
+  options: {},
+  async run(app, inspectState) {
+    await app.openProblem('laravel-18');
+    for (let lineNumber = 1; lineNumber <= MAX_FLAG_COUNT; lineNumber += 1) {
+      await app.addFlags([{ lineId: `L${lineNumber}`, category: 'bug' }]);
+    }
+    await app.tapDiffRow(`L${MAX_FLAG_COUNT + 1}`);
+    await inspectState('review-flag-limit');
+  },
+};
+
+export const reviewScenarios = [
+  flaggedReview,
+  cleanReview,
+  approvedFlawedReview,
+  failedSave,
+  flagLimit,
+];

@@ -40,6 +40,11 @@ export class AppPage {
     await this.getButton(name).first().tap();
   }
 
+  /** Taps near the start of the row, whose centre can be off screen. */
+  async tapDiffRow(lineId: string) {
+    await this.getDiffRow(lineId).tap({ position: { x: 40, y: 10 } });
+  }
+
   async selectOption(name: string) {
     await this.page.getByRole('radio', { name, exact: true }).tap();
   }
@@ -73,7 +78,7 @@ export class AppPage {
 
   async addFlags(flags: Flag[]) {
     for (const { lineId, category } of flags) {
-      await this.getDiffRow(lineId).tap({ position: { x: 40, y: 10 } });
+      await this.tapDiffRow(lineId);
       await this.tapButton(CATEGORY_INDICATORS[category].label);
       await this.waitForSheetToClose();
     }
